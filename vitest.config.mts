@@ -1,0 +1,11 @@
+import {defineConfig} from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{core,server,console,dev,bench,scripts}/**/*.test.ts'],
+    setupFiles: ['core/test/seedProperties.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: {poll: {timeout: 20_000, interval: 50}},
+  },
+});
