@@ -1,0 +1,51 @@
+import {z} from 'zod';
+import {
+  conditionDraftSchema,
+  conditionIdSchema,
+  conditionSchema,
+  conditionWriteSchema,
+  versionSchema,
+} from '../condition';
+import {MAX_CONDITIONS} from '../limits';
+import {endpoint} from './endpoint';
+import {queryNumber} from './query';
+
+const byId = z.object({id: conditionIdSchema});
+const versioned = byId.extend({version: versionSchema});
+
+export const conditionBatchSchema = z.object({
+  save: z.array(versioned.extend({draft: conditionDraftSchema})).max(MAX_CONDITIONS),
+  remove: z.array(versioned).max(MAX_CONDITIONS),
+});
+export type ConditionBatch = z.output<typeof conditionBatchSchema>;
+
+export const conditionEndpoints = {
+  listConditions: endpoint({
+    method: 'GET',
+    path: '/v1/conditions',
+    summary: "List the account's conditions, oldest first",
+    reply: z.object({conditions: z.array(conditionSchema)}),
+  }),
+  saveCondition: endpoint({
+    method: 'PUT',
+    path: '/v1/conditions/:id',
+    summary: 'Create a condition with version 0, or update it with the version last seen',
+    params: byId,
+    body: conditionWriteSchema,
+    reply: conditionSchema,
+  }),
+  deleteCondition: endpoint({
+    method: 'DELETE',
+    path: '/v1/conditions/:id',
+    summary: 'Delete a condition',
+    params: byId,
+    query: z.object({version: queryNumber(versionSchema)}),
+  }),
+  changeConditions: endpoint({
+    method: 'POST',
+    path: '/v1/conditions/batch',
+    summary: 'Save and delete many conditions, all or none',
+    body: conditionBatchSchema,
+    reply: z.object({conditions: z.array(conditionSchema)}),
+  }),
+};

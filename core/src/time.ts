@@ -1,0 +1,8 @@
+import {z} from 'zod';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const isoTimeSchema = z.iso.datetime({offset: true});

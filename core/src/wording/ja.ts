@@ -1,0 +1,48 @@
+import type {Wording} from './en';
+
+export const ja: Wording = {
+  independenceNotice:
+    'Hayamimiは独立したアプリです。各マーケットの運営会社とは提携しておらず、承認も受けていません。',
+  itemConditions: {
+    new: '新品',
+    like_new: '未使用に近い',
+    good: '目立つ傷なし',
+    fair: 'やや傷あり',
+    poor: '傷や汚れあり',
+    junk: 'ジャンク',
+  },
+  categories: {
+    fashion: 'ファッション',
+    watches: '時計・アクセサリー',
+    camera: 'カメラ',
+    electronics: '家電・スマホ',
+    audio: 'オーディオ',
+    games: 'ゲーム',
+    trading_cards: 'トレカ',
+    toys: 'おもちゃ・ホビー',
+    books: '本',
+    music: '音楽・映像',
+    instruments: '楽器',
+    sports: 'スポーツ・アウトドア',
+    home: '住まい・キッチン',
+    tools: '工具',
+    beauty: 'コスメ・美容',
+    vehicles: '車・バイク',
+    antiques: '美術・骨董',
+    other: 'その他',
+  },
+  problems: {
+    keyword_blank: 'キーワードを入力してください。',
+    keyword_too_long: 'キーワードは100文字までです。',
+    keyword_empty: '空白やハイフン、点だけのキーワードは使えません。',
+    exclude_too_many: '除外ワードは50個までです。',
+    exclude_too_long: '除外ワードは1つ100文字までです。',
+    exclude_separator: '除外ワードに読点や「|」は使えません。1つずつ分けてください。',
+    exclude_defeats_keyword: '除外ワードがキーワードに含まれているため、何も一致しません。',
+    price_invalid: '価格は12800のように円単位の整数で入力してください。',
+    price_out_of_range: '価格は0〜9,999,999の範囲で入力してください。',
+    price_order: '下限価格は上限価格以下にしてください。',
+    marketplace_required: 'マーケットを1つ以上選んでください。',
+    unprintable: '表示できない文字が含まれています。入力し直してください。',
+  },
+};
