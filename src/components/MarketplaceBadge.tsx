@@ -1,0 +1,48 @@
+import type {MarketplaceId} from '@hayamimi/core';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {findMarketplace, marketplaceName, useMarketplaces} from '../stores/marketplaces';
+import {radius, space, themedStyles} from '../theme';
+import {Text} from './Text';
+
+export const MarketplaceDot = ({id}: {id: MarketplaceId}) => {
+  const backgroundColor = useMarketplaces(state => findMarketplace(id, state)?.color);
+  return <View style={[useStyles().dot, !!backgroundColor && {backgroundColor}]} />;
+};
+
+/** The operator chooses a marketplace's colour, so it is a dot and never the ground for text. */
+export const MarketplaceBadge = ({id}: {id: MarketplaceId}) => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const name = useMarketplaces(state => marketplaceName(id, state));
+  const delayed = useMarketplaces(state => findMarketplace(id, state)?.delayed);
+  return (
+    <View style={[styles.badge, delayed && styles.delayed]}>
+      <MarketplaceDot id={id} />
+      <Text variant="caption" numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+      {delayed && (
+        <Text variant="caption" bold color="warning">
+          {t('item.delayed')}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  badge: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.fill,
+  },
+  delayed: {backgroundColor: colors.warningSoft},
+  dot: {width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.outline},
+  name: {flexShrink: 1},
+}));

@@ -1,0 +1,62 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {radius, space, themedStyles} from '../theme';
+import {IconButton} from './IconButton';
+import {Overlay, type OverlayProps} from './Overlay';
+import {Text} from './Text';
+
+interface Props extends OverlayProps {
+  /** Without padding, for rows that bring their own. */
+  flush?: boolean;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+}
+
+export const Sheet = ({flush, footer, children, ...overlay}: Props) => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + space.md;
+  return (
+    <Overlay {...overlay} justifyContent="flex-end">
+      <View style={[styles.sheet, {paddingBottom}]}>
+        <View style={styles.header}>
+          <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+            {overlay.title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={overlay.onClose} />
+        </View>
+        <ScrollView
+          tabIndex={0}
+          contentContainerStyle={!flush && styles.padded}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </Overlay>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.sm,
+    paddingTop: space.md,
+    paddingLeft: space.lg,
+  },
+  title: {flex: 1},
+  padded: {paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.lg},
+  footer: {paddingHorizontal: space.lg, paddingTop: space.md, gap: space.sm},
+}));

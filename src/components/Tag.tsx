@@ -1,0 +1,36 @@
+import {StyleSheet, View} from 'react-native';
+import {radius, space, TONES, useTheme, type Tone} from '../theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+interface Props {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export const Tag = ({label, tone = 'neutral', icon}: Props) => {
+  const {colors} = useTheme();
+  const {ink, ground} = TONES[tone];
+  return (
+    <View style={[styles.tag, {backgroundColor: colors[ground]}]}>
+      {icon && <Icon name={icon} size={14} color={ink} />}
+      <Text variant="caption" bold color={ink} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  tag: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+  },
+  label: {flexShrink: 1},
+});

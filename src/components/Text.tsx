@@ -1,0 +1,32 @@
+import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+import {fonts, typeScale, useTheme, type ColorName} from '../theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  color?: ColorName;
+  bold?: boolean;
+  centered?: boolean;
+}
+
+export const Text = ({variant = 'body', color = 'text', bold, centered, style, ...rest}: Props) => {
+  const {colors} = useTheme();
+  return (
+    <NativeText
+      {...rest}
+      style={[
+        styles.text,
+        typeScale[variant],
+        {color: colors[color]},
+        bold && styles.bold,
+        centered && styles.centered,
+        style,
+      ]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  text: {includeFontPadding: false},
+  bold: {fontFamily: fonts.bold},
+  centered: {textAlign: 'center'},
+});

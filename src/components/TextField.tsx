@@ -1,0 +1,69 @@
+import {useState, type Ref} from 'react';
+import {TextInput, View, type TextInputProps} from 'react-native';
+import {fonts, radius, space, themedStyles, typeScale, useTheme} from '../theme';
+import {Field, type FieldProps} from './Field';
+import {Text} from './Text';
+
+interface Props extends FieldProps, TextInputProps {
+  /** A unit shown before the text, such as ¥. */
+  prefix?: string;
+  /** Marks the field when its error is shown elsewhere. */
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export const TextField = ({label, hint, error, prefix, invalid, style, ...input}: Props) => {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View style={[styles.box, focused && styles.focused, (invalid || !!error) && styles.invalid]}>
+        {!!prefix && <Text color="textMuted">{prefix}</Text>}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.textMuted}
+          {...input}
+          onFocus={event => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline, style]}
+        />
+      </View>
+    </Field>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: colors.fill,
+    backgroundColor: colors.fill,
+  },
+  focused: {borderColor: colors.accent},
+  invalid: {borderColor: colors.error},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 44,
+    padding: 0,
+    fontFamily: fonts.regular,
+    fontSize: typeScale.body.fontSize,
+    includeFontPadding: false,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {minHeight: 140, paddingVertical: space.md, textAlignVertical: 'top'},
+}));

@@ -1,0 +1,52 @@
+import {useEffect, useRef, useState, type PropsWithChildren} from 'react';
+import {Animated, View, type StyleProp, type ViewStyle} from 'react-native';
+import {radius, space, themedStyles, TOUCH_TARGET} from '../theme';
+import {Touchable} from './Touchable';
+
+const TRAVEL = 20;
+
+export interface ToggleProps {
+  label: string;
+  value: boolean;
+  onChange(value: boolean): void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A switch with a full-size target, which includes its children. It moves only when `value` does. */
+export const Toggle = (props: PropsWithChildren<ToggleProps>) => {
+  const {label, value, onChange, disabled, style, children} = props;
+  const styles = useStyles();
+  const target = value ? TRAVEL : 0;
+  const [translateX] = useState(() => new Animated.Value(target));
+  const reached = useRef(target);
+
+  useEffect(() => {
+    if (reached.current !== target) {
+      reached.current = target;
+      Animated.timing(translateX, {toValue: target, duration: 140, useNativeDriver: true}).start();
+    }
+  }, [target, translateX]);
+
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.target, style]}>
+      {children}
+      <View style={[styles.track, value && styles.trackOn]}>
+        <Animated.View style={[styles.thumb, {transform: [{translateX}]}]} />
+      </View>
+    </Touchable>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  target: {minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md},
+  track: {width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline},
+  trackOn: {backgroundColor: colors.primary},
+  thumb: {width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.surface},
+}));

@@ -1,0 +1,44 @@
+import {WORDING, type Language} from '@hayamimi/core';
+import {createInstance} from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import {common} from './strings/common';
+import {errors} from './strings/errors';
+import {item} from './strings/item';
+
+const features = {
+  core: WORDING,
+  common,
+  errors,
+  item,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: {[Name in keyof typeof features]: (typeof features)[Name]['en']}};
+  }
+}
+
+const stringsIn = (language: Language) => ({
+  translation: Object.fromEntries(
+    Object.entries(features).map(([name, strings]) => [name, strings[language]]),
+  ),
+});
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: {en: stringsIn('en'), ja: stringsIn('ja')},
+  initAsync: false,
+  // Nothing here is rendered as markup.
+  interpolation: {escapeValue: false},
+});
+
+export const currentLanguage = (): Language => (i18n.language === 'ja' ? 'ja' : 'en');
+
+export function followLanguage(languageTag: string): void {
+  const language = /^ja(?![a-z])/i.test(languageTag) ? 'ja' : 'en';
+  if (language !== i18n.language) {
+    void i18n.changeLanguage(language);
+  }
+}

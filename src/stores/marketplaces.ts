@@ -1,0 +1,28 @@
+import {endpoints, marketplaceStatusSchema, type MarketplaceId} from '@hayamimi/core';
+import {z} from 'zod';
+import {i18n} from '../i18n';
+import {api} from '../services/api';
+import {setServerTime} from './clock';
+import {createStoredStore} from './createStoredStore';
+import {oneAtATime} from './oneAtATime';
+
+export const useMarketplaces = createStoredStore(
+  {
+    key: 'marketplaces',
+    isCache: true,
+    schema: z.object({marketplaces: z.array(marketplaceStatusSchema)}),
+  },
+  {marketplaces: []},
+);
+
+export const findMarketplace = (id: MarketplaceId, {marketplaces} = useMarketplaces.getState()) =>
+  marketplaces.find(marketplace => marketplace.id === id);
+
+export const marketplaceName = (id: MarketplaceId, state = useMarketplaces.getState()): string =>
+  findMarketplace(id, state)?.name ?? i18n.t('item.marketplaceSlot', {id});
+
+export const refreshMarketplaces = oneAtATime(async () => {
+  const {marketplaces, now} = await api(endpoints.listMarketplaces);
+  setServerTime(now);
+  useMarketplaces.setState({marketplaces});
+});

@@ -1,0 +1,22 @@
+export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
+
+export const radius = {control: 8, card: 12, sheet: 20, pill: 999} as const;
+
+export const TOUCH_TARGET = 44;
+
+export const fonts = {regular: 'NotoSansJP_400Regular', bold: 'NotoSansJP_700Bold'} as const;
+
+export const typeScale = {
+  headline: {fontFamily: fonts.bold, fontSize: 24, lineHeight: 32},
+  price: {fontFamily: fonts.bold, fontSize: 20, lineHeight: 28},
+  title: {fontFamily: fonts.bold, fontSize: 18, lineHeight: 26},
+  body: {fontFamily: fonts.regular, fontSize: 16, lineHeight: 24},
+  detail: {fontFamily: fonts.regular, fontSize: 14, lineHeight: 20},
+  caption: {fontFamily: fonts.regular, fontSize: 12, lineHeight: 18},
+} as const;
+
+/** How far text in a bar of fixed shape follows the system's text size. Other text has no cap. */
+export const BAR_FONT_SCALE = 1.3;
+
+export const pressedStyle = {opacity: 0.6} as const;
+export const disabledStyle = {opacity: 0.45} as const;
