@@ -1,0 +1,17 @@
+import type {NotificationPermission} from '../../src/services/types';
+
+/** What a phone's operating system holds for the app. */
+export interface DeviceSettings {
+  token: string | null;
+  permission: NotificationPermission;
+  /** These two follow the browser while they are null. */
+  languageTag: string | null;
+  colorScheme: 'light' | 'dark' | null;
+  airplaneMode: boolean;
+  pushToken: string;
+  /** Who is signed in to the local store. */
+  storeAccount: string;
+}
+
+/** Where the settings live in `localStorage`. */
+export const DEVICE_KEY = 'preview.device';

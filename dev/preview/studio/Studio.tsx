@@ -1,0 +1,1 @@
+export const Studio = () => <iframe title="Phone" src="/" width={390} height={844} />;

@@ -1,0 +1,43 @@
+import {transformAsync} from '@babel/core';
+import react from '@vitejs/plugin-react';
+import {defineConfig, type Plugin} from 'vite';
+
+// React Native libraries keep their browser code in `.web` files.
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+/** Reanimated's hooks need the worklets Babel plugin, as they do under Metro. */
+const worklets = (id: RegExp): Plugin => ({
+  name: 'worklets',
+  transform: {
+    filter: {id, code: /worklet|useAnimated|useDerivedValue/},
+    async handler(code, filename) {
+      const result = await transformAsync(code, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        parserOpts: {plugins: ['jsx']},
+        plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
+      });
+      return {code: result?.code ?? code, map: null};
+    },
+  },
+});
+
+const libraries = {
+  plugins: [worklets(/node_modules\/react-native-(gesture-handler|reanimated|worklets)\/.*\.js$/)],
+  moduleTypes: {'.js': 'jsx' as const},
+  // Skia requires this Flow file lazily, only for Metro's numeric asset ids.
+  external: ['react-native/Libraries/Image/AssetRegistry'],
+};
+
+export default defineConfig(({mode}) => {
+  const define = {global: 'globalThis', __DEV__: String(mode === 'development')};
+  return {
+    root: import.meta.dirname,
+    plugins: [react(), worklets(/^(?!.*node_modules).*\.tsx?$/)],
+    define,
+    resolve: {extensions, alias: [{find: /^react-native$/, replacement: 'react-native-web'}]},
+    optimizeDeps: {rolldownOptions: {...libraries, resolve: {extensions}, transform: {define}}},
+    build: {target: 'esnext', rolldownOptions: libraries},
+  };
+});
