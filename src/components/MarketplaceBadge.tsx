@@ -1,4 +1,4 @@
-import type {MarketplaceId} from '@hayamimi/core';
+import {MARKETPLACE_IDS, type MarketplaceId} from '@hayamimi/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {findMarketplace, marketplaceName, useMarketplaces} from '../stores/marketplaces';
@@ -11,11 +11,11 @@ export const MarketplaceDot = ({id}: {id: MarketplaceId}) => {
 };
 
 /** The operator chooses a marketplace's colour, so it is a dot and never the ground for text. */
-export const MarketplaceBadge = ({id}: {id: MarketplaceId}) => {
+export const MarketplaceBadge = ({id, ...given}: {id: MarketplaceId; delayed?: boolean}) => {
   const styles = useStyles();
   const {t} = useTranslation();
   const name = useMarketplaces(state => marketplaceName(id, state));
-  const delayed = useMarketplaces(state => findMarketplace(id, state)?.delayed);
+  const delayed = useMarketplaces(state => given.delayed ?? findMarketplace(id, state)?.delayed);
   return (
     <View style={[styles.badge, delayed && styles.delayed]}>
       <MarketplaceDot id={id} />
@@ -27,6 +27,21 @@ export const MarketplaceBadge = ({id}: {id: MarketplaceId}) => {
           {t('item.delayed')}
         </Text>
       )}
+    </View>
+  );
+};
+
+export const AllMarketplacesBadge = () => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  return (
+    <View style={styles.badge}>
+      <View style={styles.dots}>
+        {MARKETPLACE_IDS.map(id => (
+          <MarketplaceDot key={id} id={id} />
+        ))}
+      </View>
+      <Text variant="caption">{t('criteria.allMarketplaces')}</Text>
     </View>
   );
 };
@@ -44,5 +59,6 @@ const useStyles = themedStyles(colors => ({
   },
   delayed: {backgroundColor: colors.warningSoft},
   dot: {width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.outline},
+  dots: {flexDirection: 'row', gap: 1},
   name: {flexShrink: 1},
 }));

@@ -1,7 +1,8 @@
 import {useState, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
-import {fonts, radius, space, themedStyles, typeScale, useTheme} from '../theme';
+import {useTheme} from '../theme';
 import {Field, type FieldProps} from './Field';
+import {useInputStyles} from './inputStyles';
 import {Text} from './Text';
 
 interface Props extends FieldProps, TextInputProps {
@@ -13,7 +14,7 @@ interface Props extends FieldProps, TextInputProps {
 }
 
 export const TextField = ({label, hint, error, prefix, invalid, style, ...input}: Props) => {
-  const styles = useStyles();
+  const styles = useInputStyles();
   const {colors} = useTheme();
   const [focused, setFocused] = useState(false);
   return (
@@ -39,31 +40,3 @@ export const TextField = ({label, hint, error, prefix, invalid, style, ...input}
     </Field>
   );
 };
-
-const useStyles = themedStyles(colors => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    borderRadius: radius.control,
-    borderWidth: 2,
-    borderColor: colors.fill,
-    backgroundColor: colors.fill,
-  },
-  focused: {borderColor: colors.accent},
-  invalid: {borderColor: colors.error},
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 44,
-    padding: 0,
-    fontFamily: fonts.regular,
-    fontSize: typeScale.body.fontSize,
-    includeFontPadding: false,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  multiline: {minHeight: 140, paddingVertical: space.md, textAlignVertical: 'top'},
-}));

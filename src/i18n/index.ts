@@ -1,15 +1,33 @@
 import {WORDING, type Language} from '@hayamimi/core';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
+import {alerts} from './strings/alerts';
 import {common} from './strings/common';
+import {conditions} from './strings/conditions';
+import {criteria} from './strings/criteria';
+import {editor} from './strings/editor';
 import {errors} from './strings/errors';
+import {favourites} from './strings/favourites';
+import {health} from './strings/health';
 import {item} from './strings/item';
+import {launch} from './strings/launch';
+import {search} from './strings/search';
+import {watch} from './strings/watch';
 
 const features = {
   core: WORDING,
+  alerts,
   common,
+  conditions,
+  criteria,
+  editor,
   errors,
+  favourites,
+  health,
   item,
+  launch,
+  search,
+  watch,
 };
 
 declare module 'i18next' {
@@ -35,6 +53,9 @@ void i18n.use(initReactI18next).init({
 });
 
 export const currentLanguage = (): Language => (i18n.language === 'ja' ? 'ja' : 'en');
+
+export const formatList = (words: readonly string[]): string =>
+  words.join(i18n.t('common.listSeparator'));
 
 export function followLanguage(languageTag: string): void {
   const language = /^ja(?![a-z])/i.test(languageTag) ? 'ja' : 'en';

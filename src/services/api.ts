@@ -23,6 +23,9 @@ const callInSession: ApiCall = async (endpoint, ...request) => {
 
 /** Calls the backend as this phone's account, and notes whether it answered. */
 export const api: ApiCall = async (endpoint, ...request) => {
+  if (!useConnection.getState().hasNetwork) {
+    throw new UnreachableError('The phone has no network.');
+  }
   try {
     const reply = await callInSession(endpoint, ...request);
     useConnection.setState({serverAnswers: true});

@@ -1,10 +1,16 @@
+import {Platform} from 'react-native';
+
 export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
 
 export const radius = {control: 8, card: 12, sheet: 20, pill: 999} as const;
 
 export const TOUCH_TARGET = 44;
 
-export const fonts = {regular: 'NotoSansJP_400Regular', bold: 'NotoSansJP_700Bold'} as const;
+/** iOS finds a font by its PostScript name, and Android by its file's. */
+export const fonts = Platform.select({
+  ios: {regular: 'NotoSansJP-Regular', bold: 'NotoSansJP-Bold'},
+  default: {regular: 'NotoSansJP_400Regular', bold: 'NotoSansJP_700Bold'},
+});
 
 export const typeScale = {
   headline: {fontFamily: fonts.bold, fontSize: 24, lineHeight: 32},

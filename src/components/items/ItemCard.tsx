@@ -22,6 +22,7 @@ interface Props {
   item: Item;
   onPress(): void;
   onLongPress?(): void;
+  onOpenPage?(): void;
   percentBelowGoing?: number | null;
   /** The time shown beside the marketplace. By default, when the item was listed. */
   time?: string | null;
@@ -78,7 +79,10 @@ export const ItemCard = (props: Props) => {
         size={20}
         color="accent"
         label={t('item.open')}
-        onPress={() => openItemPage(item)}
+        onPress={() => {
+          props.onOpenPage?.();
+          void openItemPage(item);
+        }}
         style={styles.open}
       />
     </Card>

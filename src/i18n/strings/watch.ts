@@ -1,0 +1,48 @@
+import {defineStrings} from '../defineStrings';
+
+export const watch = defineStrings({
+  en: {
+    new: 'New',
+    conditions: 'Conditions',
+    tabUnread: 'Watch, {{unread}} unread',
+    unread: '{{unread}} unread',
+    allRead: 'All caught up',
+    markAllRead: 'Mark all read',
+    held_one: '1 new match',
+    held_other: '{{count}} new matches',
+    watching_one: 'Watching 1 condition',
+    watching_other: 'Watching {{count}} conditions',
+    timing: {
+      free: 'New matches appear here about 60 minutes after they’re listed.',
+      pro: 'New matches appear here seconds after they’re listed.',
+    },
+    allPaused: 'All your conditions are paused',
+    allPausedHint: 'Switch one on to start watching again.',
+    notificationsOff: 'Notifications are off. Matches still appear in New.',
+    openSettings: 'Open settings',
+    turnOn: 'Turn on',
+    change: 'Change',
+  },
+  ja: {
+    new: '新着',
+    conditions: '条件',
+    tabUnread: 'ウォッチ、未読{{unread}}件',
+    unread: '未読 {{unread}}件',
+    allRead: '未読はありません',
+    markAllRead: 'すべて既読にする',
+    held_one: '新着1件',
+    held_other: '新着{{count}}件',
+    watching_one: '1件の条件をウォッチ中',
+    watching_other: '{{count}}件の条件をウォッチ中',
+    timing: {
+      free: '一致した商品は、出品から約60分後にここに表示されます。',
+      pro: '一致した商品は、出品されるとすぐにここに表示されます。',
+    },
+    allPaused: 'すべての条件が停止中です',
+    allPausedHint: '条件をオンにすると再開します。',
+    notificationsOff: '通知がオフです。一致した商品は新着に表示されます。',
+    openSettings: '設定を開く',
+    turnOn: 'オンにする',
+    change: '変更',
+  },
+});

@@ -1,0 +1,55 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect, useState} from 'react';
+import {ItemMenu} from '../components/items/ItemMenu';
+import {ConditionItemsScreen} from '../screens/conditions/ConditionItemsScreen';
+import {LapseDialog} from '../screens/conditions/LapseDialog';
+import {LimitPrompt} from '../screens/conditions/LimitPrompt';
+import {EditorScreen} from '../screens/editor/EditorScreen';
+import {FavouritesScreen} from '../screens/favourites/FavouritesScreen';
+import {ItemScreen} from '../screens/item/ItemScreen';
+import {WelcomeScreen} from '../screens/launch/WelcomeScreen';
+import {services} from '../services/registry';
+import {useShown} from '../stores/shown';
+import {navigationRef, openNotificationTarget} from './navigationRef';
+import type {StackParams} from './routes';
+import {Tabs} from './Tabs';
+import {useNavigationTheme} from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export const AppNavigator = () => {
+  const theme = useNavigationTheme();
+  const [isReady, setReady] = useState(false);
+
+  useEffect(
+    () => (isReady ? services().notifier.onPress(openNotificationTarget) : undefined),
+    [isReady],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{enabled: false}}
+      onReady={() => setReady(true)}>
+      <Stack.Navigator
+        initialRouteName={useShown.getState().welcome ? 'Tabs' : 'Welcome'}
+        screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen
+          name="ConditionItems"
+          component={ConditionItemsScreen}
+          getId={({params}) => params.conditionId}
+        />
+        <Stack.Screen name="ConditionEditor" component={EditorScreen} />
+        <Stack.Screen name="ItemDetail" component={ItemScreen} />
+        <Stack.Screen name="Favourites" component={FavouritesScreen} />
+      </Stack.Navigator>
+      <ItemMenu />
+      <LimitPrompt />
+      <LapseDialog />
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,96 @@
+import type {ConditionDraft} from '@hayamimi/core';
+import {useState} from 'react';
+import {FormProvider, type FieldErrors} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {
+  useConditionForm,
+  wordProblem,
+  type FormValues,
+} from '../../components/criteria/conditionForm';
+import {FilterFields} from '../../components/criteria/FilterFields';
+import {TypedField} from '../../components/criteria/TypedFields';
+import {IconButton} from '../../components/IconButton';
+import {showNotice} from '../../components/notices';
+import {Screen} from '../../components/Screen';
+import {openWatch} from '../../navigation/navigationRef';
+import type {ScreenProps} from '../../navigation/routes';
+import {findCondition, newConditionId} from '../../stores/conditions';
+import {AlertFields} from './AlertFields';
+import {DuplicateWarning} from './DuplicateWarning';
+import {deleteAndTell, saveAndTell} from './outcomes';
+import {Preview} from './Preview';
+import {useLeaveGuard} from './useLeaveGuard';
+
+/** A text field with an error takes the focus. The chips cannot, and may be out of sight. */
+function pointOutChips({marketplaces}: FieldErrors<FormValues>) {
+  const problem = wordProblem(marketplaces?.message);
+  if (problem) {
+    showNotice(problem, {tone: 'error'});
+  }
+}
+
+export const EditorScreen = ({route, navigation}: ScreenProps<'ConditionEditor'>) => {
+  const {t} = useTranslation();
+  const [id] = useState(() => route.params?.conditionId ?? newConditionId());
+  const [opened] = useState(() => findCondition(id));
+  const form = useConditionForm(opened ?? route.params?.prefill);
+  const {finish, discardDialog} = useLeaveGuard(form.formState.isDirty);
+
+  const save = (draft: ConditionDraft) =>
+    finish(() => {
+      saveAndTell(id, draft, opened);
+      return opened ? navigation.goBack() : openWatch('conditions');
+    });
+
+  const remove = () =>
+    finish(() => {
+      openWatch('conditions');
+      deleteAndTell(id);
+    });
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        scroll
+        title={t(opened ? 'editor.editTitle' : 'editor.createTitle')}
+        actions={
+          opened && (
+            <IconButton
+              icon="trash-can-outline"
+              color="error"
+              label={t('editor.delete')}
+              onPress={remove}
+            />
+          )
+        }
+        footer={
+          <Button label={t('common.save')} onPress={form.handleSubmit(save, pointOutChips)} />
+        }>
+        <Card>
+          <TypedField
+            name="keyword"
+            label={t('editor.keyword')}
+            hint={t('editor.keywordHint')}
+            placeholder={t('editor.keywordExample')}
+            autoFocus={!route.params}
+          />
+          <TypedField
+            name="excludeWords"
+            label={t('editor.excludeWords')}
+            hint={t('editor.excludeHint')}
+            placeholder={t('editor.excludeExample')}
+          />
+          <DuplicateWarning ownId={id} />
+        </Card>
+        <Preview />
+        <Card>
+          <FilterFields />
+        </Card>
+        <AlertFields />
+      </Screen>
+      {discardDialog}
+    </FormProvider>
+  );
+};

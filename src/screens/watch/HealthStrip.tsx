@@ -1,0 +1,73 @@
+import type {MarketplaceStatus} from '@hayamimi/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {MarketplaceDot} from '../../components/MarketplaceBadge';
+import {Text} from '../../components/Text';
+import {Toolbar} from '../../components/Toolbar';
+import {Touchable} from '../../components/Touchable';
+import {useMarketplaces} from '../../stores/marketplaces';
+import {BAR_FONT_SCALE, radius, space, themedStyles, TOUCH_TARGET} from '../../theme';
+import {HealthSheet, useLastChecked} from './HealthSheet';
+
+const LINE = {variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: BAR_FONT_SCALE} as const;
+
+const Health = ({marketplace}: {marketplace: MarketplaceStatus}) => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const lastChecked = useLastChecked(marketplace);
+  const {id, name, delayed} = marketplace;
+  return (
+    <View style={[styles.cell, delayed && styles.delayed]}>
+      <View style={styles.name}>
+        <MarketplaceDot id={id} />
+        <Text {...LINE} bold style={styles.shrinks}>
+          {name}
+        </Text>
+      </View>
+      <Text {...LINE} bold={delayed} color={delayed ? 'warning' : 'textMuted'}>
+        {delayed ? t('item.delayed') : lastChecked}
+      </Text>
+    </View>
+  );
+};
+
+/** When each marketplace was last checked, so that silence can be told from a fault. */
+export const HealthStrip = () => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const marketplaces = useMarketplaces(state => state.marketplaces);
+  const [open, setOpen] = useState(false);
+  return (
+    marketplaces.length > 0 && (
+      <Toolbar style={styles.toolbar}>
+        <Touchable
+          testID="health"
+          accessibilityHint={t('health.title')}
+          onPress={() => setOpen(true)}
+          style={styles.strip}>
+          {marketplaces.map(marketplace => (
+            <Health key={marketplace.id} marketplace={marketplace} />
+          ))}
+        </Touchable>
+        <HealthSheet visible={open} marketplaces={marketplaces} onClose={() => setOpen(false)} />
+      </Toolbar>
+    )
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  toolbar: {paddingHorizontal: space.md},
+  strip: {minHeight: TOUCH_TARGET, flexDirection: 'row', gap: 2},
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
+  delayed: {backgroundColor: colors.warningSoft},
+  name: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  shrinks: {flexShrink: 1},
+}));
