@@ -1,6 +1,7 @@
 import {WORDING, type Language} from '@hayamimi/core';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
+import {account} from './strings/account';
 import {alerts} from './strings/alerts';
 import {common} from './strings/common';
 import {conditions} from './strings/conditions';
@@ -11,11 +12,19 @@ import {favourites} from './strings/favourites';
 import {health} from './strings/health';
 import {item} from './strings/item';
 import {launch} from './strings/launch';
+import {legal} from './strings/legal';
+import {notifications} from './strings/notifications';
+import {paywall} from './strings/paywall';
+import {prices} from './strings/prices';
 import {search} from './strings/search';
+import {settings} from './strings/settings';
+import {support} from './strings/support';
 import {watch} from './strings/watch';
+import {webConsole} from './strings/webConsole';
 
 const features = {
   core: WORDING,
+  account,
   alerts,
   common,
   conditions,
@@ -26,8 +35,15 @@ const features = {
   health,
   item,
   launch,
+  legal,
+  notifications,
+  paywall,
+  prices,
   search,
+  settings,
+  support,
   watch,
+  webConsole,
 };
 
 declare module 'i18next' {

@@ -2,6 +2,8 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useState} from 'react';
 import {ItemMenu} from '../components/items/ItemMenu';
+import {DeleteAccountScreen} from '../screens/account/DeleteAccountScreen';
+import {SignInScreen} from '../screens/account/SignInScreen';
 import {ConditionItemsScreen} from '../screens/conditions/ConditionItemsScreen';
 import {LapseDialog} from '../screens/conditions/LapseDialog';
 import {LimitPrompt} from '../screens/conditions/LimitPrompt';
@@ -9,6 +11,11 @@ import {EditorScreen} from '../screens/editor/EditorScreen';
 import {FavouritesScreen} from '../screens/favourites/FavouritesScreen';
 import {ItemScreen} from '../screens/item/ItemScreen';
 import {WelcomeScreen} from '../screens/launch/WelcomeScreen';
+import {PaywallScreen} from '../screens/paywall/PaywallScreen';
+import {PriceAnalysisScreen} from '../screens/prices/PriceAnalysisScreen';
+import {ConsoleCodeScreen} from '../screens/settings/console/ConsoleCodeScreen';
+import {LegalScreen} from '../screens/settings/LegalScreen';
+import {SupportScreen} from '../screens/support/SupportScreen';
 import {services} from '../services/registry';
 import {useShown} from '../stores/shown';
 import {navigationRef, openNotificationTarget} from './navigationRef';
@@ -46,6 +53,13 @@ export const AppNavigator = () => {
         <Stack.Screen name="ConditionEditor" component={EditorScreen} />
         <Stack.Screen name="ItemDetail" component={ItemScreen} />
         <Stack.Screen name="Favourites" component={FavouritesScreen} />
+        <Stack.Screen name="PriceAnalysis" component={PriceAnalysisScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="ConsoleCode" component={ConsoleCodeScreen} />
+        <Stack.Screen name="Support" component={SupportScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Navigator>
       <ItemMenu />
       <LimitPrompt />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/Icon';
 import {SearchScreen} from '../screens/search/SearchScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {WatchScreen} from '../screens/watch/WatchScreen';
 import {useUnreadLabel} from '../stores/unread';
 import {fonts, themedStyles, typeScale, useTheme} from '../theme';
@@ -55,6 +56,7 @@ export const Tabs = () => {
             : {}
         }
       />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 };

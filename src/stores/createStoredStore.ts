@@ -34,6 +34,8 @@ function deviceStorage<Saved>(format: StoredFormat<Saved>, version: number): Per
 
   return {
     async getItem(key) {
+      hasRead = false;
+      written = undefined;
       const {storage} = services();
       const text = await (isCache ? storage.getItem(key).catch(() => null) : storage.getItem(key));
       try {

@@ -8,18 +8,19 @@ import {useRecentSearches} from './recentSearches';
 import {useShown} from './shown';
 import {useReadMarks} from './unread';
 
-const unloaded = () =>
-  [
-    useAccount,
-    useEditQueue,
-    useFavourites,
-    useFeed,
-    useMarketplaces,
-    useReadMarks,
-    useRecentSearches,
-    useServerCopy,
-    useShown,
-  ].filter(store => !store.persist.hasHydrated());
+export const STORED = [
+  useAccount,
+  useEditQueue,
+  useFavourites,
+  useFeed,
+  useMarketplaces,
+  useReadMarks,
+  useRecentSearches,
+  useServerCopy,
+  useShown,
+];
+
+const unloaded = () => STORED.filter(store => !store.persist.hasHydrated());
 
 /** Reads each store from the device, once. Rejects if one that is not a cache could not be read. */
 export const loadStores = oneAtATime(async () => {

@@ -1,3 +1,4 @@
+import {redeemWaitingPurchase} from '../services/purchases';
 import {reportError} from '../services/registry';
 import {refreshAccount, refreshCapabilities} from '../stores/account';
 import {refreshConditions, useEditQueue} from '../stores/conditions';
@@ -26,7 +27,7 @@ export function refreshAll(): Promise<void> {
   hasFailed = false;
   return inBackground(
     refreshMatches(),
-    refreshAccount().then(reportTimeZone),
+    refreshAccount().then(() => inBackground(reportTimeZone(), redeemWaitingPurchase())),
     refreshCapabilities(),
     registerPushToken(),
   );
