@@ -1,0 +1,43 @@
+import Encoding from 'encoding-japanese';
+import Papa from 'papaparse';
+
+/** One row of a file. A quoted cell can make it span several lines. */
+export interface SheetRecord {
+  line: number;
+  lastLine: number;
+  cells: string[];
+  hasBrokenQuote: boolean;
+}
+
+// The first bytes of a zip archive (.xlsx, .ods, .numbers) and of the older .xls.
+const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
+
+export const isWorkbook = (bytes: Uint8Array): boolean =>
+  WORKBOOK_SIGNATURES.includes(Buffer.from(bytes.subarray(0, 4)).toString('hex'));
+
+/** The file's text with one kind of line break, and without the empty rows at its end. */
+export function decode(bytes: Uint8Array): string {
+  const text = Encoding.convert(bytes, {from: 'AUTO', to: 'UNICODE', type: 'string'});
+  const lines = text.split(/\r{0,2}\n|\r/);
+  return lines.slice(0, lines.findLastIndex(line => /[^\s,;]/.test(line)) + 1).join('\n');
+}
+
+// In `a, "b"` the space hides the quotation marks from the parser.
+const tidy = (cell: string) => cell.replace(/^ +"(.*)"$/, '$1').trim();
+
+/** The rows that hold something, out of the first `limit`. `isCut` says that more follow. */
+export function splitRecords(text: string, delimiter: string, limit: number) {
+  const {data, errors, meta} = Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    preview: limit,
+  });
+  const brokenRows = new Set(errors.map(error => error.row));
+  let lastLine = 0;
+  const records = data.map((cells, row): SheetRecord => {
+    const line = lastLine + 1;
+    lastLine += cells.join('').split('\n').length;
+    return {line, lastLine, cells: cells.map(tidy), hasBrokenQuote: brokenRows.has(row)};
+  });
+  return {records: records.filter(({cells}) => cells.some(Boolean)), isCut: meta.truncated};
+}
