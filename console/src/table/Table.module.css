@@ -1,0 +1,128 @@
+.scroller {
+  --header-height: 40px;
+  display: flex;
+  flex: 1 1 0;
+  flex-direction: column;
+  min-height: 240px;
+  overflow: auto;
+  overflow-anchor: none;
+  isolation: isolate;
+  scroll-padding-top: var(--header-height);
+  scrollbar-width: thin;
+}
+
+.table {
+  flex: none;
+  min-width: 1214px;
+
+  [data-column] {
+    position: relative;
+    display: flex;
+    align-items: center;
+    min-width: 0;
+  }
+  [data-column*='price' i] {
+    font-variant-numeric: tabular-nums;
+    text-align: right;
+  }
+}
+
+.header,
+.row {
+  display: grid;
+  grid-template-columns:
+    [select] 40px [active] 60px [keyword] minmax(176px, 3.4fr) [excluded] minmax(128px, 2.8fr)
+    [min] minmax(92px, 1fr) [max] minmax(92px, 1fr) [item-condition] minmax(122px, 2fr)
+    [category] minmax(116px, 1.6fr) [marketplaces] minmax(110px, 1.2fr)
+    [auction-alert] minmax(92px, 1fr)
+    [auction-max] minmax(94px, 1fr) [last-match] minmax(92px, 1fr);
+}
+
+.header {
+  position: sticky;
+  top: 0;
+  z-index: 2;
+  height: var(--header-height);
+  border-block: 1px solid var(--line);
+  background: var(--sunken);
+  color: var(--muted);
+  font-size: var(--size-caption);
+  font-weight: 700;
+
+  button {
+    display: flex;
+    align-items: center;
+    gap: 1px;
+    width: 100%;
+    height: 100%;
+    padding: 0 10px;
+    outline-offset: -2px;
+    white-space: nowrap;
+  }
+  button:hover,
+  [aria-sort] {
+    color: var(--accent-text);
+  }
+  [data-column*='price' i] button {
+    flex-direction: row-reverse;
+  }
+}
+
+/* The margin lets the last rows, and an error under them, scroll clear of the notices. */
+.body {
+  position: relative;
+  margin-bottom: 72px;
+}
+
+.row {
+  position: absolute;
+  inset-inline: 0;
+  border-bottom: 1px solid var(--faint-line);
+
+  &:hover {
+    background: var(--hover);
+  }
+  &[aria-selected='true'] {
+    background: var(--accent-tint);
+  }
+  &[data-active='false'] {
+    color: var(--muted);
+  }
+  &[data-active='true'] [data-column='keyword'] {
+    font-weight: 700;
+  }
+  [data-column] {
+    border-radius: 6px;
+    outline-offset: -2px;
+    cursor: cell;
+  }
+  [data-column='lastMatchAt'] {
+    cursor: default;
+  }
+  [data-column]:hover:where(:not([data-column='lastMatchAt'], :has(.target))) {
+    outline: 1px solid var(--line);
+  }
+  [data-cursor]:is(:focus-within:not(:has(.target)), :has(:focus-visible, [aria-expanded='true'])) {
+    outline: 2px solid var(--accent);
+  }
+  [data-column][data-cursor]:has([aria-invalid='true']) {
+    outline: 2px solid var(--error);
+  }
+  :is(input, button) {
+    outline: 0;
+  }
+}
+
+/* Makes the whole cell the target for its small control. */
+.target {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  align-self: stretch;
+  padding-left: 10px;
+  cursor: pointer;
+
+  [data-column='select'] > & {
+    padding-left: 16px;
+  }
+}

@@ -1,0 +1,43 @@
+.toolbar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 12px;
+  padding: 12px 16px;
+}
+
+.search {
+  position: relative;
+  flex: 0 1 320px;
+
+  svg {
+    position: absolute;
+    top: 10px;
+    left: 10px;
+    color: var(--muted);
+    pointer-events: none;
+  }
+  input {
+    padding-left: 38px;
+  }
+}
+
+.bulk {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px;
+  margin-left: -12px;
+
+  > strong {
+    min-width: 104px;
+    margin: 0 8px 0 2px;
+    padding-right: 16px;
+    border-right: 1px solid var(--line);
+  }
+}
+
+.history {
+  display: flex;
+  margin-left: auto;
+}
