@@ -31,6 +31,7 @@ export const Loading = ({children}: PropsWithChildren) => {
     <Animated.View
       accessible
       role="progressbar"
+      testID="skeletons"
       aria-label={t('common.loading')}
       style={[styles.group, {opacity}]}>
       {children}
