@@ -1,0 +1,76 @@
+import {defineStrings} from '../defineStrings';
+
+export const paywall = defineStrings({
+  en: {
+    headline: 'Get there first',
+    benefits: {
+      speed: {title: 'Faster monitoring', hint: 'About 20 seconds, not 60 minutes'},
+      limit: {title: '300 active conditions', hint: 'The free plan watches 5'},
+      prices: {title: 'Price analysis', hint: 'Know the going price as you buy'},
+      support: {title: 'Priority support', hint: 'Your messages are read first'},
+    },
+    choose: 'Plan',
+    plans: {none: 'Free', monthly: 'Monthly', yearly: 'Yearly', lifetime: 'Lifetime'},
+    length: {monthly: 'Renews every month', yearly: 'Renews every year', lifetime: 'Never expires'},
+    per: {monthly: 'a month', yearly: 'a year', lifetime: 'once'},
+    trial: '{{days}}-day free trial',
+    saving: 'Save {{percent}}%',
+    startTrial: 'Start {{days}}-day free trial',
+    subscribe: 'Subscribe',
+    buy: 'Buy lifetime Pro',
+    billing: {
+      monthly: '{{price}} a month until you cancel.',
+      yearly: '{{price}} a year until you cancel.',
+      lifetime: 'One payment of {{price}}. Nothing renews.',
+    },
+    afterTrial: 'Free for {{days}} days, then {{billing}}',
+    renewal:
+      'Your store account is charged. A subscription renews automatically unless you cancel it in the store at least 24 hours before the trial or the period ends. The 20 seconds is the median we aim at, and depends on each marketplace.',
+    restore: 'Restore purchases',
+    nothingToRestore: 'This store account has no Hayamimi purchase to restore.',
+    restoreFailed: 'The store couldn’t be asked for your purchases. Please try again.',
+    purchaseFailed: 'The purchase didn’t go through. Your plan hasn’t changed.',
+    waiting: 'The store has your purchase. Pro starts by itself as soon as we can confirm it.',
+    plansFailed: 'The store’s prices couldn’t be loaded.',
+    notForSale:
+      'Pro can’t be bought in this version of the app, because no store is set up for it.',
+    welcome: 'You have Hayamimi Pro',
+    welcomeHint:
+      'Your conditions are watched at full speed, 300 can be active, and price analysis is open.',
+  },
+  ja: {
+    headline: '誰よりも早く見つける',
+    benefits: {
+      speed: {title: '高速モニタリング', hint: '約60分が、約20秒に'},
+      limit: {title: '有効な条件は300件まで', hint: '無料プランは5件まで'},
+      prices: {title: '価格分析', hint: '買う前に相場がわかる'},
+      support: {title: '優先サポート', hint: 'お問い合わせに優先して対応'},
+    },
+    choose: 'プラン',
+    plans: {none: '無料', monthly: '月額', yearly: '年額', lifetime: '買い切り'},
+    length: {monthly: '1か月ごとに自動更新', yearly: '1年ごとに自動更新', lifetime: '有効期限なし'},
+    per: {monthly: '／月', yearly: '／年', lifetime: '1回のみ'},
+    trial: '{{days}}日間無料',
+    saving: '{{percent}}%お得',
+    startTrial: '{{days}}日間無料で試す',
+    subscribe: '登録する',
+    buy: '買い切りで購入',
+    billing: {
+      monthly: '解約するまで月額{{price}}です。',
+      yearly: '解約するまで年額{{price}}です。',
+      lifetime: '{{price}}の1回払いです。更新はありません。',
+    },
+    afterTrial: '{{days}}日間は無料、その後は{{billing}}',
+    renewal:
+      '料金はストアのアカウントに請求されます。無料期間または契約期間が終わる24時間前までにストアで解約しない限り、自動で更新されます。約20秒は目標とする中央値で、マーケットの状況により変わります。',
+    restore: '購入を復元',
+    nothingToRestore: 'このストアアカウントには、復元できる購入がありません。',
+    restoreFailed: 'ストアで購入履歴を確認できませんでした。もう一度お試しください。',
+    purchaseFailed: '購入を完了できませんでした。プランは変更されていません。',
+    waiting: 'ストアでの購入は完了しています。確認でき次第、自動でProが始まります。',
+    plansFailed: 'ストアから価格を取得できませんでした。',
+    notForSale: 'ストアが設定されていないため、このバージョンではProを購入できません。',
+    welcome: 'Hayamimi Proをご利用中です',
+    welcomeHint: '高速モニタリング、300件までの有効な条件、価格分析をお使いいただけます。',
+  },
+});

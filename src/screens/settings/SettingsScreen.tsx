@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {OfflineBanner} from '../../components/Banner';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {Loading, Skeleton} from '../../components/Skeleton';
+import {Tag} from '../../components/Tag';
+import {useAccount} from '../../stores/account';
+import {useIsOffline} from '../../stores/connection';
+import {AccountGroup} from '../account/AccountGroup';
+import {LeaveGroup} from '../account/LeaveGroup';
+import {About} from './About';
+import {ConsoleGroup} from './console/ConsoleGroup';
+import {Group} from '../../components/Group';
+import {NotificationsGroup} from './notifications/NotificationsGroup';
+import {PlanCard} from './PlanCard';
+
+export const SettingsScreen = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount(state => state.account);
+  const offline = useIsOffline();
+  return (
+    <Screen isTab scroll title={t('common.tabs.Settings')} banner={<OfflineBanner />}>
+      {account && (
+        <>
+          <PlanCard account={account} />
+          <AccountGroup account={account} />
+          <NotificationsGroup saved={account.notifications} />
+          <ConsoleGroup sessionCount={account.consoleSessionCount} />
+        </>
+      )}
+      {!account && !offline && (
+        <Loading>
+          <Skeleton height={180} />
+          <Skeleton height={160} />
+        </Loading>
+      )}
+      <Group title={t('settings.help')}>
+        <Row
+          chevron
+          icon="lifebuoy"
+          label={t('support.title')}
+          trailing={account?.tier === 'pro' && <Tag tone="accent" label={t('support.priority')} />}
+          onPress={() => navigation.navigate('Support')}
+        />
+        <Row
+          chevron
+          icon="file-document-outline"
+          label={t('legal.terms.title')}
+          onPress={() => navigation.navigate('Legal', {page: 'terms'})}
+        />
+        <Row
+          chevron
+          icon="shield-lock-outline"
+          label={t('legal.privacy.title')}
+          onPress={() => navigation.navigate('Legal', {page: 'privacy'})}
+        />
+      </Group>
+      {account && <LeaveGroup account={account} />}
+      <About accountId={account?.id} />
+    </Screen>
+  );
+};
