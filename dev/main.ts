@@ -23,6 +23,7 @@ runMain(async () => {
 Hayamimi is running. Open the phone preview to start.
 
   Phone preview  ${localUrl(previewPort)}
+  Already full   ${localUrl(previewPort)}/sample
   Web console    ${consoleUrl}
 
   API            ${backend.apiUrl}

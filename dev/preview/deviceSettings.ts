@@ -11,6 +11,8 @@ export interface DeviceSettings {
   pushToken: string;
   /** Who is signed in to the local store. */
   storeAccount: string;
+  /** While the sample account is in use, the session to go back to. */
+  beforeSample: {token: string | null} | null;
 }
 
 /** Where the settings live in `localStorage`. */

@@ -2,7 +2,7 @@ import {create} from 'zustand';
 import {persist} from 'zustand/middleware';
 import {DEVICE_KEY, type DeviceSettings} from './deviceSettings';
 
-export const newDevice = (): DeviceSettings => ({
+const newDevice = (): DeviceSettings => ({
   token: null,
   permission: 'unasked',
   languageTag: null,
@@ -10,9 +10,13 @@ export const newDevice = (): DeviceSettings => ({
   airplaneMode: false,
   pushToken: crypto.randomUUID(),
   storeAccount: crypto.randomUUID(),
+  beforeSample: null,
 });
 
 export const useDevice = create(persist(newDevice, {name: DEVICE_KEY}));
+
+// Stores the random ids at once, so that every window of this device reads the same ones.
+useDevice.setState({});
 
 // The studio and the phone are two windows, and each hears what the other changes.
 window.addEventListener('storage', ({key}) => {

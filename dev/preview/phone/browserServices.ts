@@ -1,14 +1,12 @@
 import type {Connectivity, Services} from '../../../src/services/types';
-import {createDevControls} from '../../device/devControls';
 import {createLocalBilling} from '../../device/localBilling';
 import {createLocalPushReceiver} from '../../device/localPushReceiver';
 import {createTestLogins} from '../../device/testLogins';
+import {controls, devUrl} from '../controls';
 import {useDevice} from '../useDevice';
 import {bannerNotifier} from './bannerNotifier';
 import {ask} from './prompts';
 
-const devUrl = `${window.location.origin}/dev`;
-const controls = createDevControls(devUrl);
 const device = useDevice.getState;
 
 const connectivity: Connectivity = {

@@ -1,0 +1,5 @@
+import {createDevControls} from '../device/devControls';
+
+export const devUrl = `${window.location.origin}/dev`;
+
+export const controls = createDevControls(devUrl);
