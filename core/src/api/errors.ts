@@ -60,7 +60,7 @@ export const isApiError = (error: unknown, code: ErrorCode): error is ApiError =
 /** The backend did not answer: no network, too slow, or a proxy or Wi-Fi portal spoke instead. */
 export class UnreachableError extends Error {
   constructor(cause: unknown) {
-    super('The server could not be reached.', {cause});
-    this.name = 'UnreachableError';
+    super('The server could not be reached.');
+    Object.assign(this, {name: 'UnreachableError', cause});
   }
 }

@@ -16,9 +16,16 @@ export const priceStatSchema = z.object({
 export type PriceStat = z.infer<typeof priceStatSchema>;
 
 export const priceAnalysisSchema = z.object({
+  /** All 12 weeks, oldest first. One that is not in `weeks` is a gap. */
+  weekStarts: z.array(z.iso.date()),
   /** Weeks with sales, oldest first. Empty when there is not enough data. */
   weeks: z.array(priceStatSchema),
   sampleSize: z.int(),
+  /** The median of recent sales. Null when there is not enough data. */
+  goingPrice: z.int().nullable(),
+  summary: z.string(),
+  /** A marketplace gave no answer, or had more sales than could be read. */
+  incomplete: z.boolean(),
   recentSales: z.array(z.object({item: itemSchema, soldAt: isoTimeSchema})),
 });
 export type PriceAnalysis = z.infer<typeof priceAnalysisSchema>;
@@ -30,7 +37,13 @@ export const priceEndpoints = {
     method: 'GET',
     path: '/v1/price-stats',
     summary: 'Weekly sale prices over the last 12 weeks. Pro only',
-    query: z.object({keyword, excludeWords, conditions, category}),
+    query: z.object({
+      keyword,
+      excludeWords,
+      conditions,
+      category,
+      language: z.enum(['en', 'ja']).default('en'),
+    }),
     reply: priceAnalysisSchema,
   }),
 };

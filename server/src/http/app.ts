@@ -1,0 +1,76 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import serveStatic from '@fastify/static';
+import websocket from '@fastify/websocket';
+import {ApiError, SECOND} from '@hayamimi/core';
+import Fastify, {type FastifyBaseLogger, type FastifyInstance} from 'fastify';
+import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import {sql} from 'kysely';
+import type {Context} from '../context';
+import {authenticate} from './authenticate';
+import {sendError} from './errors';
+import {serveOpenApi} from './openApi';
+import {API_ROUTES} from './routes';
+import {securityHeaders} from './securityHeaders';
+
+const MAX_BODY_BYTES = 64 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 1024;
+
+export interface AppOptions {
+  /** The built web console. */
+  consoleDirectory?: string;
+  isReady(): boolean;
+}
+
+export async function buildApp(context: Context, options: AppOptions): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    trustProxy: context.config.TRUST_PROXY ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 60 * SECOND,
+    routerOptions: {maxParamLength: 512},
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'There is nothing at this address.');
+  });
+
+  app.get('/healthz', {logLevel: 'warn'}, async () => ({status: 'ok'}));
+  app.get('/readyz', {logLevel: 'warn'}, async (_request, reply) => {
+    await sql`select 1`.execute(context.db);
+    return options.isReady() ? {status: 'ready'} : reply.code(503).send({status: 'starting'});
+  });
+
+  if (context.config.ROLE !== 'worker') {
+    await serveProduct(app, context, options);
+  }
+  return app;
+}
+
+async function serveProduct(app: FastifyInstance, context: Context, options: AppOptions) {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+
+  // Many HTTP clients label every request as JSON, even one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, text, done) => (text === '' ? done(null, undefined) : parseJson(request, text, done)),
+  );
+
+  await app.register(helmet, securityHeaders);
+  await app.register(cookie);
+  await app.register(websocket, {options: {maxPayload: MAX_SOCKET_MESSAGE_BYTES}});
+  await serveOpenApi(app);
+  app.decorateRequest('session', null);
+  app.addHook('onRequest', authenticate(context));
+
+  for (const routes of API_ROUTES) {
+    await app.register(async scope => routes(scope, context));
+  }
+  if (options.consoleDirectory) {
+    await app.register(serveStatic, {root: options.consoleDirectory, wildcard: false});
+  }
+}
