@@ -1,0 +1,21 @@
+import {databaseSettings, readSettings} from '../config';
+import {connectDatabase} from '../db/database';
+import {systemClock} from '../runtime/clock';
+import {runMain, UsageError} from '../runtime/runMain';
+import {COMMANDS} from './commands';
+
+await runMain(async () => {
+  const [name = '', ...args] = process.argv.slice(2);
+  if (!Object.hasOwn(COMMANDS, name)) {
+    const usages = Object.values(COMMANDS).map(({usage}) => `  npm run operator -- ${usage}`);
+    throw new UsageError(['Usage:', ...usages].join('\n'));
+  }
+  const {db, pool} = await connectDatabase(
+    readSettings(databaseSettings, process.env).DATABASE_URL,
+  );
+  try {
+    console.log(await COMMANDS[name]!.run({db, clock: systemClock}, args));
+  } finally {
+    await pool.end();
+  }
+});
