@@ -1,0 +1,58 @@
+import type {MatchKind, Tier} from '@hayamimi/core';
+import {sql} from 'kysely';
+import type {Db} from '../db/database';
+import type {ItemRow} from '../items/items';
+import {CLAIM_MS, PUSH_TOKENS, type Recipient} from './delivery';
+import {matchedConditions, type MatchedCondition} from './matchedConditions';
+
+export interface AlertKey {
+  itemId: string;
+  kind: MatchKind;
+  accountId: string;
+}
+
+type ItemColumn =
+  'marketplace' | 'title' | 'priceJpy' | 'imageUrl' | 'format' | 'status' | 'endsAt' | 'listedAt';
+
+export interface ClaimedAlert extends AlertKey, Recipient, Pick<ItemRow, ItemColumn> {
+  id: string;
+  tier: Tier;
+  scheduledFor: Date;
+  pricedAt: Date;
+  /** Including this one. */
+  attempts: number;
+  summaryId: string | null;
+  conditions: MatchedCondition[] | null;
+  /** The account has been told that this auction is ending. */
+  hadEndingPush: boolean;
+}
+
+/** Claims all that is due for some accounts. Locking the account keeps a burst in one piece. */
+export async function claimAlerts(tx: Db, limit: number, now: number): Promise<ClaimedAlert[]> {
+  const at = new Date(now);
+  const {rows} = await sql<ClaimedAlert>`
+    with turn as (
+      select accounts.id from alerts join accounts on accounts.id = account_id
+      where due_at <= ${at}
+      order by due_at limit ${limit}
+      for no key update of accounts skip locked
+    ), claimed as (
+      update alerts set due_at = ${new Date(now + CLAIM_MS)}, attempts = attempts + 1
+      where account_id = any(array(select id from turn)) and due_at <= ${at}
+      returning *
+    )
+    select alerts.id, item_id, kind, account_id, scheduled_for, priced_at, attempts, summary_id,
+      marketplace, title, price_jpy, image_url, format, status, ends_at, listed_at,
+      tier, notifications, ${PUSH_TOKENS} as tokens, ${matchedConditions(now)} as conditions,
+      format = 'auction' and exists (
+        select from alerts ending
+        where (ending.item_id, ending.kind, ending.account_id)
+          = (alerts.item_id, 'auction_ending', alerts.account_id)
+          and ending.settled and ending.attempts > 0
+      ) as had_ending_push
+    from claimed alerts
+    join accounts on accounts.id = account_id
+    join items on items.id = item_id
+    order by alerts.position`.execute(tx);
+  return rows;
+}
