@@ -3,6 +3,7 @@ import {defineConfig} from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{core,server,console,dev,bench,scripts}/**/*.test.ts'],
+    globalSetup: ['server/test/requireDatabase.ts'],
     setupFiles: ['core/test/seedProperties.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
