@@ -4,7 +4,7 @@ import {localUrl, startFrontEnd} from './frontEnds';
 import {readDevOptions} from './server/options';
 import {startDevBackend} from './server/startDevBackend';
 
-runMain(async () => {
+await runMain(async () => {
   const options = readDevOptions(process.env);
   // A port that was asked for is kept. A default gives way when something else holds it.
   const port = process.env.PORT ? options.port : await getPort({port: options.port});

@@ -23,6 +23,17 @@ const worklets = (id: RegExp): Plugin => ({
   },
 });
 
+/** Stores and services are set up once at launch, so only components can be swapped in place. */
+const restartOnLogicChange: Plugin = {
+  name: 'restart-on-logic-change',
+  hotUpdate({file, modules}) {
+    if (file.endsWith('.ts') && modules.length > 0) {
+      this.environment.hot.send({type: 'full-reload'});
+      return [];
+    }
+  },
+};
+
 const libraries = {
   plugins: [worklets(/node_modules\/react-native-(gesture-handler|reanimated|worklets)\/.*\.js$/)],
   moduleTypes: {'.js': 'jsx' as const},
@@ -34,7 +45,7 @@ export default defineConfig(({mode}) => {
   const define = {global: 'globalThis', __DEV__: String(mode === 'development')};
   return {
     root: import.meta.dirname,
-    plugins: [react(), worklets(/^(?!.*node_modules).*\.tsx?$/)],
+    plugins: [react(), restartOnLogicChange, worklets(/^(?!.*node_modules).*\.tsx?$/)],
     define,
     resolve: {extensions, alias: [{find: /^react-native$/, replacement: 'react-native-web'}]},
     optimizeDeps: {rolldownOptions: {...libraries, resolve: {extensions}, transform: {define}}},

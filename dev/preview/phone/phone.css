@@ -21,7 +21,7 @@ body,
 
 .banners,
 .system-prompt {
-  --glass: light-dark(rgb(248 248 250 / 96%), rgb(52 52 56 / 96%));
+  --ground: light-dark(#f8f8fa, #38383d);
   color: light-dark(#1c1c1e, #f5f5f7);
 }
 
@@ -72,8 +72,7 @@ body,
   width: 100%;
   padding: 12px;
   border-radius: 22px;
-  background: var(--glass);
-  backdrop-filter: blur(24px);
+  background: var(--ground);
   box-shadow: 0 8px 32px rgb(0 0 0 / 26%);
   color: inherit;
   text-align: start;
@@ -122,7 +121,7 @@ body,
   display: grid;
   padding: 5px;
   border-radius: 50%;
-  background: var(--glass);
+  background: var(--ground);
   box-shadow: 0 1px 4px rgb(0 0 0 / 30%);
   opacity: 0;
 }
@@ -137,8 +136,7 @@ body,
   padding: 0;
   border: 0;
   border-radius: 16px;
-  background: var(--glass);
-  backdrop-filter: blur(24px);
+  background: var(--ground);
   text-align: center;
 }
 

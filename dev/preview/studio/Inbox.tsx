@@ -10,7 +10,7 @@ export const Inbox = () => {
   const messages = useInbox();
   return (
     <Section icon={mdiEmailOutline} title="Mail and SMS inbox">
-      {messages.length === 0 && <p>A console code sent from the phone’s Settings arrives here.</p>}
+      {messages.length === 0 && <p>A console code sent from Settings arrives here.</p>}
       {messages.slice(0, SHOWN).map(({channel, to, subject, text, sentAt}) => (
         <article key={sentAt} className="message">
           <small>

@@ -62,7 +62,7 @@ export const ListingForm = () => {
             <option value="auction">Auction, {ENDING_SOON.endsInMinutes} min left</option>
           </select>
         </label>
-        <button className="primary" disabled={listing.isPending}>
+        <button className="soft" disabled={listing.isPending}>
           List it now
         </button>
       </form>

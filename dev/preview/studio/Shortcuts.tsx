@@ -19,6 +19,7 @@ export const Shortcuts = () => {
   const beforeSample = useDevice(device => device.beforeSample);
   const consoleUrl = useCapabilities()?.consoleUrl;
   const change = useChange();
+  const sampleHint = change.isPending ? 'Filling it with finds…' : 'Pro, and already full of finds';
   return (
     <Section icon={mdiCompassOutline} title="Look around" error={change.error}>
       <div className="shortcuts">
@@ -30,7 +31,7 @@ export const Shortcuts = () => {
           <Words
             icon={mdiAccountStarOutline}
             title={beforeSample ? 'Back to your own account' : 'Switch to the sample account'}
-            hint={beforeSample ? 'You are in the sample account' : 'Pro, and already full of finds'}
+            hint={beforeSample ? 'You are in the sample account' : sampleHint}
           />
         </button>
         <a href={consoleUrl} target="_blank" rel="noreferrer">

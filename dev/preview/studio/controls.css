@@ -88,6 +88,7 @@ select[data-broken='true'] {
   button {
     grid-column: 1 / -1;
     margin-top: 4px;
+    font: 14px/22px NotoSansJP_700Bold;
   }
 }
 

@@ -3,23 +3,18 @@
   top: 0;
   grid-area: stage;
   height: 100vh;
-  overflow-y: clip;
+  align-content: center;
 }
 
 .handset {
-  position: absolute;
-  top: 50%;
-  width: 414px;
-  height: clamp(780px, 100vh - 32px, 868px);
+  position: relative;
+  height: min(100vh - 20px, 868px);
   border: 12px solid #101114;
   border-radius: 60px;
   background: #101114;
   box-shadow:
     0 0 0 2px #4a4f58,
     0 24px 60px rgb(16 42 77 / 30%);
-  translate: 0 -50%;
-  /* Shrinks in a low window. tan(atan2(a, b)) is how CSS divides one length by another. */
-  scale: min(1, tan(atan2(100vh - 32px, 780px)));
 
   iframe {
     display: block;
