@@ -139,6 +139,17 @@ test.each(['504b030414000600', 'd0cf11e0a1b11ae1'])(
   },
 );
 
+test.each([
+  ['My list\nlens\t\t\t5', 1, /title/],
+  ['My list\t\t\t\n\nlens\t\t\t5', 1, /title/],
+  ['keyword,max\nlens,5\n合計,5', 3, /totals/],
+])('in %j, what surrounds the table is not taken for a condition', (content, line, cause) => {
+  expect(read(content)).toMatchObject({
+    rows: [{draft: {keyword: 'lens'}}],
+    errors: [error(line, cause)],
+  });
+});
+
 test('the row limit is exact', () => {
   const full = `keyword\n${'lens\n'.repeat(MAX_IMPORT_ROWS)}`;
   expect(read(full).rows).toHaveLength(MAX_IMPORT_ROWS);

@@ -2,13 +2,12 @@ import {
   ApiError,
   DRAFT_FIELDS,
   MAX_IMPORT_ROWS,
-  parseTypedYen,
-  STANDARD_CSV_FIELDS,
   type ConditionDraft,
   type DraftField,
   type ImportReport,
   type Language,
 } from '@hayamimi/core';
+import {doubtsAbout} from './doubts';
 import {findLayout, readHeader} from './layout';
 import {readDraft} from './readDraft';
 import {decode, isWorkbook, splitRecords, type SheetRecord} from './records';
@@ -32,7 +31,6 @@ export interface Sheet extends Pick<
 
 // Leaves room for empty rows between the real ones.
 const MAX_RECORDS = 3 * MAX_IMPORT_ROWS;
-const LOWEST_LIKELY_PRICE = 100;
 
 function readTable(bytes: Uint8Array, words: ImportWording) {
   if (isWorkbook(bytes)) {
@@ -83,24 +81,8 @@ export function readSheet(
     return {...sheet, ignoredColumns: [], errors: [{line: header.line, message: causes.join(' ')}]};
   }
 
-  /** Why it is unsure which cell belongs to which column. */
-  function doubtAbout({cells, hasBrokenQuote, lastLine}: SheetRecord): string | undefined {
-    if (hasBrokenQuote) {
-      return words.brokenQuote(lastLine);
-    }
-    if (cells.slice(columns.length).some(Boolean)) {
-      return words.extraCells;
-    }
-    const second = cells[1];
-    if (header || !second || cells.length >= STANDARD_CSV_FIELDS.length) {
-      return undefined;
-    }
-    if (Number(parseTypedYen(second)) >= LOWEST_LIKELY_PRICE) {
-      return words.ambiguousPrice(second);
-    }
-    return cells.length === 2 && !isTabbed ? words.ambiguousSeparator : undefined;
-  }
-
+  const {hasHeader} = sheet;
+  const doubtAbout = doubtsAbout({body, columnCount: columns.length, hasHeader, isTabbed}, words);
   const markets = marketplacesNamed(marketplaces);
   for (const record of body) {
     const {line, cells} = record;

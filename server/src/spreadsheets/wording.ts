@@ -20,6 +20,9 @@ const en = {
     'The row has more cells than there are columns. Put a value that contains a comma in quotation marks, as in "12,800".',
   ambiguousSeparator:
     'It is unclear whether this is one keyword or two cells. Add a header row, or put the keyword in quotation marks.',
+  ambiguousTitle: 'This looks like a title, not a condition. If it is a keyword, add a header row.',
+  ambiguousTotal:
+    'This looks like a row of totals. If it is a keyword, move it above the last row.',
   ambiguousPrice: (value: string) =>
     `${quoted(value)} looks like a price, but without a header the second column holds excluded words. Add a header row, such as keyword and max.`,
   roundedNumber: (value: string) =>
@@ -52,6 +55,8 @@ const ja: ImportWording = {
     'セルの数が列の数を超えています。カンマを含む値は "12,800" のように引用符で囲んでください。',
   ambiguousSeparator:
     '1つのキーワードか2つのセルか判断できません。見出し行を付けるか、キーワードを引用符で囲んでください。',
+  ambiguousTitle: '条件ではなく表題のようです。キーワードの場合は見出し行を付けてください。',
+  ambiguousTotal: '合計行のようです。キーワードの場合は最終行より上に移動してください。',
   ambiguousPrice: value =>
     `${bracketed(value)}は価格のようですが、見出し行がない場合、2列目は除外ワードです。keyword、max などの見出し行を付けてください。`,
   roundedNumber: value =>
