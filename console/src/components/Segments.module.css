@@ -21,7 +21,7 @@
     color: var(--text);
   }
   label:has(:checked) {
-    background: var(--surface);
+    background: var(--knob);
     box-shadow: var(--card-shadow);
     color: var(--accent-text);
   }

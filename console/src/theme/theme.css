@@ -3,7 +3,8 @@
   --surface: #ffffff;
   --raised: #ffffff;
   --sunken: #fafafa;
-  --field: #f0f1f3;
+  --field: #f0f0f0;
+  --knob: #ffffff;
   --hover: #f5f7fa;
   --line: #e0e0e0;
   --faint-line: #eeeeee;
@@ -18,10 +19,10 @@
   --accent-text: #1565c0;
   --accent-tint: #eaf4fd;
   --on-accent: #ffffff;
-  --good: #256b29;
+  --good: #256e2a;
   --good-tint: #e8f5e9;
   --icon-warning: #fb8c00;
-  --warning: #8a5200;
+  --warning: #8a4b00;
   --warning-tint: #fff4e0;
   --error: #c62828;
   --error-tint: #fdeeee;
@@ -43,34 +44,35 @@
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --page: #121212;
-    --surface: #1e1e1e;
-    --raised: #2a2a2a;
-    --sunken: #232323;
-    --field: #2e2e2e;
-    --hover: #26282b;
-    --line: #3a3a3a;
-    --faint-line: #2c2c2c;
-    --control-line: #858585;
+    --page: #121417;
+    --surface: #1e2126;
+    --raised: #2a2e35;
+    --sunken: #22262c;
+    --field: #2a2e35;
+    --knob: #434952;
+    --hover: #24282f;
+    --line: #363b43;
+    --faint-line: #2a2e35;
+    --control-line: #757d88;
 
-    --text: #ededed;
-    --muted: #b0b0b0;
-    --hint: #9e9e9e;
+    --text: #eceef1;
+    --muted: #a9b0ba;
+    --hint: #979faa;
 
-    --icon-accent: #42a5f5;
+    --icon-accent: #64b5f6;
     --accent: #64b5f6;
     --accent-text: #90caf9;
-    --accent-tint: #172c3f;
-    --on-accent: #0b1d2c;
-    --good: #8fd193;
-    --good-tint: #1b3020;
-    --warning: #ffc46b;
-    --warning-tint: #382a12;
-    --error: #ff9a94;
-    --error-tint: #3c1e1e;
+    --accent-tint: #17324a;
+    --on-accent: #06213a;
+    --good: #81c784;
+    --good-tint: #1c3320;
+    --warning: #ffcc80;
+    --warning-tint: #3b2c14;
+    --error: #ff8a80;
+    --error-tint: #42201f;
 
-    --card-shadow: 0 0 0 1px #2c2c2c;
-    --float-shadow: 0 0 0 1px #3f3f3f, 0 10px 32px rgb(0 0 0 / 55%);
+    --card-shadow: 0 0 0 1px #2a2e35;
+    --float-shadow: 0 0 0 1px #434952, 0 10px 32px rgb(0 0 0 / 55%);
     --scrim: rgb(0 0 0 / 65%);
   }
 }

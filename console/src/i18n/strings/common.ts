@@ -90,7 +90,7 @@ export const common = defineStrings(
       unauthorized: 'セッションが終了しました。もう一度サインインしてください。',
       active_limit: '有効にできる条件の上限に達しています。ほかの条件を停止してください。',
       condition_limit: '条件は1アカウント20,000件までです。',
-      version_conflict: 'この条件は別の端末で変更されました。',
+      version_conflict: 'この条件はほかの場所で変更されました。',
       too_large: '一度に保存できる量を超えています。選択する条件を減らしてください。',
     },
   },

@@ -88,11 +88,11 @@ export const editing = defineStrings(
       redone_other: '{{count, number}}件の変更をやり直しました',
       notSaved: '変更を保存できませんでした。{{cause}}',
       changedElsewhere:
-        '「{{keyword}}」は別の端末で変更されたため、保存しませんでした。表は最新の内容です。',
-      deletedElsewhere: '「{{keyword}}」は別の端末で削除されたため、保存しませんでした。',
+        '「{{keyword}}」はほかの場所で変更されたため、保存しませんでした。表は最新の内容です。',
+      deletedElsewhere: '「{{keyword}}」はほかの場所で削除されたため、保存しませんでした。',
       manyChangedElsewhere:
-        '{{total, number}}件の条件は別の端末で変更されたため、保存しませんでした。',
-      reapply: '変更を再適用',
+        '{{total, number}}件の条件はほかの場所で変更されたため、保存しませんでした。',
+      reapply: '自分の編集を反映',
     },
     limit: {
       reached_other:

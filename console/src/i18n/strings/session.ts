@@ -19,7 +19,7 @@ export const session = defineStrings(
       whereTitle: 'Where to find your code',
       steps: [
         'Open Hayamimi on your phone.',
-        'In Settings, open the web console’s sign-in code.',
+        'In Settings, tap “Sign-in code”.',
         'Type it here. It works once, within 10 minutes.',
       ],
       farewell: {
@@ -62,7 +62,7 @@ export const session = defineStrings(
       whereTitle: 'コードの確認方法',
       steps: [
         'スマートフォンでHayamimiを開きます。',
-        '設定でWebコンソールのコードを表示します。',
+        '設定の「サインインコード」をタップします。',
         '10分以内に入力します。1回だけ使えます。',
       ],
       farewell: {

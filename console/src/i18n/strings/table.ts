@@ -99,7 +99,7 @@ export const table = defineStrings(
       total_other: '{{count, number}}件の条件',
       shownOf: '{{count, number}}件中{{shown, number}}件を表示',
       none: {
-        title: '条件を作成してウォッチを始めましょう',
+        title: '条件を作ってウォッチを開始',
         hint: '直接入力するか、表計算ソフトの行を貼り付けるか、CSVファイルをこのページにドロップしてください。',
         action: '最初の条件を追加',
       },
@@ -121,7 +121,7 @@ export const table = defineStrings(
       marketplaces: 'マーケット',
       auctionEndAlert: '終了前通知',
       auctionMaxPrice: '入札上限',
-      lastMatchAt: '最終ヒット',
+      lastMatchAt: '最終一致',
     },
     columnHints: {
       active: '有効な条件だけが通知されます',
