@@ -56,6 +56,8 @@ export const CardList = <Row extends {id: string}>({onRefresh, more, ...list}: P
 
   return (
     <FlatList
+      // With no row to take the focus, a keyboard could not scroll it.
+      tabIndex={list.data?.length ? undefined : 0}
       ItemSeparatorComponent={Gap}
       ListFooterComponent={more && <More {...more} />}
       ListFooterComponentStyle={styles.more}
@@ -101,6 +103,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: space.sm,
   },
   label: {flexGrow: 1},

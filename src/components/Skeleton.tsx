@@ -1,7 +1,15 @@
-import {useEffect, useState, type PropsWithChildren} from 'react';
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, View, type DimensionValue} from 'react-native';
+import {View, type DimensionValue} from 'react-native';
+import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {radius, space, themedStyles} from '../theme';
+
+const PULSE = {
+  animationName: {to: {opacity: 0.55}},
+  animationDuration: 700,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+} as const;
 
 /** A grey block in the place of something that is loading. */
 export const Skeleton = ({width, height}: {width?: DimensionValue; height: number}) => (
@@ -12,28 +20,14 @@ export const Skeleton = ({width, height}: {width?: DimensionValue; height: numbe
 export const Loading = ({children}: PropsWithChildren) => {
   const styles = useStyles();
   const {t} = useTranslation();
-  const [opacity] = useState(() => new Animated.Value(1));
-
-  useEffect(() => {
-    const fadeTo = (toValue: number) =>
-      Animated.timing(opacity, {
-        toValue,
-        duration: 700,
-        useNativeDriver: true,
-        isInteraction: false,
-      });
-    const pulse = Animated.loop(Animated.sequence([fadeTo(0.55), fadeTo(1)]));
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity]);
-
+  const isStill = useReducedMotion();
   return (
     <Animated.View
       accessible
       role="progressbar"
       testID="skeletons"
       aria-label={t('common.loading')}
-      style={[styles.group, {opacity}]}>
+      style={[styles.group, !isStill && PULSE]}>
       {children}
     </Animated.View>
   );

@@ -1,9 +1,11 @@
-import {useEffect, useRef, useState, type PropsWithChildren} from 'react';
-import {Animated, View, type StyleProp, type ViewStyle} from 'react-native';
+import type {PropsWithChildren} from 'react';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+import Animated from 'react-native-reanimated';
 import {radius, space, themedStyles, TOUCH_TARGET} from '../theme';
 import {Touchable} from './Touchable';
 
 const TRAVEL = 20;
+const SLIDE = {transitionProperty: 'transform', transitionDuration: 140} as const;
 
 export interface ToggleProps {
   label: string;
@@ -17,17 +19,6 @@ export interface ToggleProps {
 export const Toggle = (props: PropsWithChildren<ToggleProps>) => {
   const {label, value, onChange, disabled, style, children} = props;
   const styles = useStyles();
-  const target = value ? TRAVEL : 0;
-  const [translateX] = useState(() => new Animated.Value(target));
-  const reached = useRef(target);
-
-  useEffect(() => {
-    if (reached.current !== target) {
-      reached.current = target;
-      Animated.timing(translateX, {toValue: target, duration: 140, useNativeDriver: true}).start();
-    }
-  }, [target, translateX]);
-
   return (
     <Touchable
       role="switch"
@@ -38,7 +29,9 @@ export const Toggle = (props: PropsWithChildren<ToggleProps>) => {
       style={[styles.target, style]}>
       {children}
       <View style={[styles.track, value && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, {transform: [{translateX}]}]} />
+        <Animated.View
+          style={[styles.thumb, SLIDE, {transform: [{translateX: value ? TRAVEL : 0}]}]}
+        />
       </View>
     </Touchable>
   );

@@ -61,6 +61,7 @@ export const ItemCard = (props: Props) => {
                 {formatPrice(item.priceJpy)}
               </Text>
               {marks}
+              <ItemTag item={item} percentBelowGoing={percentBelowGoing} />
             </View>
             <Text variant="detail" numberOfLines={2} style={styles.title}>
               {item.title}
@@ -68,7 +69,6 @@ export const ItemCard = (props: Props) => {
             <View style={styles.line}>
               <MarketplaceBadge id={item.marketplace} />
               {!!time && <TimeAgo time={time} />}
-              <ItemTag item={item} percentBelowGoing={percentBelowGoing} />
             </View>
           </View>
         </View>
@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  priceLine: {paddingRight: space.xxl},
+  priceLine: {paddingRight: space.xl, marginBottom: 2, rowGap: 0},
   title: {flexGrow: 1, marginBottom: space.xs + 2},
   open: {position: 'absolute', top: space.xs, right: 0},
 });

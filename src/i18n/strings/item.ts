@@ -16,7 +16,7 @@ export const item = defineStrings({
     openRefused: 'This link doesn’t lead to the marketplace, so it wasn’t opened.',
     moreActions: 'More actions',
     priceTrend: 'Price trend',
-    priceTrendHint: 'What it sold for over 12 weeks',
+    priceTrendHint: '12 weeks of sold prices',
     pro: 'Pro',
     photo: 'Photo {{number}} of {{total}}',
     previousPhoto: 'Previous photo',

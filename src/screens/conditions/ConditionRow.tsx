@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {describePriceRange} from '../../components/criteria/describeCriteria';
+import {Icon} from '../../components/Icon';
 import {AllMarketplacesBadge, MarketplaceBadge} from '../../components/MarketplaceBadge';
 import {Loading, Skeleton} from '../../components/Skeleton';
 import {Tag} from '../../components/Tag';
@@ -20,7 +21,7 @@ const LastMatch = ({at}: {at: string | null}) => {
   const {t} = useTranslation();
   const when = useClock(now => at && formatAgo(at, now));
   return (
-    <Text variant="caption" color="textMuted">
+    <Text variant="caption" color="textMuted" style={styles.lastMatch}>
       {when ? t('conditions.lastMatch', {when}) : t('conditions.noMatchYet')}
     </Text>
   );
@@ -48,12 +49,22 @@ export const ConditionRow = memo(({condition}: {condition: ConditionView}) => {
           ) : (
             marketplaces.map(each => <MarketplaceBadge key={each} id={each} />)
           )}
-          {condition.auctionEndAlert && <Tag icon="gavel" label={t('conditions.endAlert')} />}
+
           {condition.waiting && (
             <Tag tone="warning" icon="cloud-upload-outline" label={t('conditions.waiting')} />
           )}
         </View>
-        <LastMatch at={condition.lastMatchAt} />
+        <View style={styles.tags}>
+          <LastMatch at={condition.lastMatchAt} />
+          {condition.auctionEndAlert && (
+            <>
+              <Icon name="gavel" size={14} />
+              <Text variant="caption" color="textMuted">
+                {t('conditions.endAlert')}
+              </Text>
+            </>
+          )}
+        </View>
       </Touchable>
       <Toggle
         label={t('conditions.toggle', {keyword})}
@@ -80,6 +91,7 @@ export const ConditionSkeletons = () => (
 const styles = StyleSheet.create({
   body: {paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.xs + 2},
   words: {paddingRight: 64},
-  tags: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
+  tags: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs},
+  lastMatch: {flexGrow: 1},
   toggle: {position: 'absolute', top: 0, right: 0, padding: space.lg},
 });

@@ -9,11 +9,12 @@ import {
   wordProblem,
   type FormValues,
 } from '../../components/criteria/conditionForm';
-import {FilterFields} from '../../components/criteria/FilterFields';
-import {TypedField} from '../../components/criteria/TypedFields';
+import {ChoiceFields} from '../../components/criteria/ChoiceFields';
+import {PriceRangeFields, TypedField} from '../../components/criteria/TypedFields';
 import {IconButton} from '../../components/IconButton';
 import {showNotice} from '../../components/notices';
 import {Screen} from '../../components/Screen';
+import {useLeaveGuard} from '../../components/useLeaveGuard';
 import {openWatch} from '../../navigation/navigationRef';
 import type {ScreenProps} from '../../navigation/routes';
 import {findCondition, newConditionId} from '../../stores/conditions';
@@ -21,7 +22,6 @@ import {AlertFields} from './AlertFields';
 import {DuplicateWarning} from './DuplicateWarning';
 import {deleteAndTell, saveAndTell} from './outcomes';
 import {Preview} from './Preview';
-import {useLeaveGuard} from './useLeaveGuard';
 
 /** A text field with an error takes the focus. The chips cannot, and may be out of sight. */
 function pointOutChips({marketplaces}: FieldErrors<FormValues>) {
@@ -82,11 +82,12 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'ConditionEditor'>
             hint={t('editor.excludeHint')}
             placeholder={t('editor.excludeExample')}
           />
+          <PriceRangeFields />
           <DuplicateWarning ownId={id} />
         </Card>
         <Preview />
         <Card>
-          <FilterFields />
+          <ChoiceFields />
         </Card>
         <AlertFields />
       </Screen>

@@ -5,6 +5,7 @@ import {Card} from '../../components/Card';
 import {formatPrice} from '../../components/items/itemState';
 import {ItemTag} from '../../components/items/ItemTag';
 import {MarketplaceBadge} from '../../components/MarketplaceBadge';
+import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {TimeAgo} from '../../components/TimeAgo';
 import {space} from '../../theme';
@@ -30,6 +31,7 @@ export const Headline = ({item, match}: {item: Item; match?: Match}) => {
         <Text selectable>{item.title}</Text>
         <View style={styles.line}>
           <MarketplaceBadge id={item.marketplace} />
+          {item.itemCondition && <Tag label={t(`core.itemConditions.${item.itemCondition}`)} />}
           {item.listedAt !== null && <TimeAgo time={item.listedAt} />}
         </View>
       </View>

@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {toFormValues, useConditionForm} from '../../components/criteria/conditionForm';
-import {FilterFields} from '../../components/criteria/FilterFields';
+import {ChoiceFields} from '../../components/criteria/ChoiceFields';
+import {PriceRangeFields} from '../../components/criteria/TypedFields';
 import type {SearchCriteria} from '../../components/items/useSearch';
 import {Sheet} from '../../components/Sheet';
 import {space} from '../../theme';
@@ -49,7 +50,8 @@ export const FilterSheet = ({filters, onApply, onClose}: Props) => {
             />
           </View>
         }>
-        <FilterFields />
+        <PriceRangeFields />
+        <ChoiceFields />
       </Sheet>
     </FormProvider>
   );

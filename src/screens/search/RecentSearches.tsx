@@ -52,7 +52,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: space.xs,
+    maxWidth: 240,
+    gap: space.sm,
     marginTop: space.sm,
   },
 });

@@ -18,7 +18,7 @@ import {TextField} from '../../components/TextField';
 import type {ScreenProps} from '../../navigation/routes';
 import {api} from '../../services/api';
 import {useTier} from '../../stores/account';
-import {useLeaveGuard} from '../editor/useLeaveGuard';
+import {useLeaveGuard} from '../../components/useLeaveGuard';
 
 function messageProblem(issueCode: string) {
   if (issueCode === 'too_small') {

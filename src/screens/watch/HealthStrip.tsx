@@ -2,10 +2,12 @@ import type {MarketplaceStatus} from '@hayamimi/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Icon} from '../../components/Icon';
 import {MarketplaceDot} from '../../components/MarketplaceBadge';
 import {Text} from '../../components/Text';
 import {Toolbar} from '../../components/Toolbar';
 import {Touchable} from '../../components/Touchable';
+import {useIsOffline} from '../../stores/connection';
 import {useMarketplaces} from '../../stores/marketplaces';
 import {BAR_FONT_SCALE, radius, space, themedStyles, TOUCH_TARGET} from '../../theme';
 import {HealthSheet, useLastChecked} from './HealthSheet';
@@ -16,18 +18,26 @@ const Health = ({marketplace}: {marketplace: MarketplaceStatus}) => {
   const styles = useStyles();
   const {t} = useTranslation();
   const lastChecked = useLastChecked(marketplace);
+  const offline = useIsOffline();
   const {id, name, delayed} = marketplace;
   return (
     <View style={[styles.cell, delayed && styles.delayed]}>
-      <View style={styles.name}>
+      <View style={styles.line}>
         <MarketplaceDot id={id} />
         <Text {...LINE} bold style={styles.shrinks}>
           {name}
         </Text>
       </View>
-      <Text {...LINE} bold={delayed} color={delayed ? 'warning' : 'textMuted'}>
-        {delayed ? t('item.delayed') : lastChecked}
-      </Text>
+      <View style={styles.line}>
+        {!delayed && !offline && <Icon name="check" size={12} color="good" />}
+        <Text
+          {...LINE}
+          bold={delayed}
+          color={delayed ? 'warning' : 'textMuted'}
+          style={styles.shrinks}>
+          {delayed ? t('item.delayed') : lastChecked}
+        </Text>
+      </View>
     </View>
   );
 };
@@ -68,6 +78,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.control,
   },
   delayed: {backgroundColor: colors.warningSoft},
-  name: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  line: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs},
   shrinks: {flexShrink: 1},
 }));

@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Dialog} from '../../components/Dialog';
+import {Dialog} from './Dialog';
 
 /** Asks before unsaved changes are lost to the back button, a swipe or Android's back. */
 export function useLeaveGuard(hasChanges: boolean) {

@@ -6,7 +6,6 @@ import {Field} from '../Field';
 import {Tag} from '../Tag';
 import {CategoryField} from './CategoryField';
 import {useFormField} from './conditionForm';
-import {PriceRangeFields} from './TypedFields';
 
 const toggled = <Value,>(chosen: Value[], value: Value, all: readonly Value[]) =>
   all.filter(each => chosen.includes(each) !== (each === value));
@@ -55,10 +54,9 @@ const MarketplacesField = () => {
   );
 };
 
-/** The filters that a search and a condition share. */
-export const FilterFields = () => (
+/** The filters that are chosen, not typed. A search and a condition share them. */
+export const ChoiceFields = () => (
   <>
-    <PriceRangeFields />
     <ItemConditionField />
     <CategoryField />
     <MarketplacesField />
