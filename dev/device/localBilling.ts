@@ -12,8 +12,12 @@ const planOf = (id: PlanId): Plan => ({
 });
 
 /** The phone's side of the local store, whose receipts the dev server accepts. */
-export function createLocalBilling(controls: DevControls, storeAccount: string, ask: Ask): Billing {
-  const getEntitlement = () => controls.getEntitlement(storeAccount);
+export function createLocalBilling(
+  controls: DevControls,
+  storeAccount: () => string,
+  ask: Ask,
+): Billing {
+  const getEntitlement = () => controls.getEntitlement(storeAccount());
   return {
     getPlans: async () => PLAN_IDS.map(planOf),
     async purchase(planId) {
@@ -29,7 +33,7 @@ export function createLocalBilling(controls: DevControls, storeAccount: string, 
       if (choice !== 'Buy') {
         throw new Error('The local store declined the payment.');
       }
-      return {status: 'purchased', entitlement: await controls.buy(storeAccount, planId)};
+      return {status: 'purchased', entitlement: await controls.buy(storeAccount(), planId)};
     },
     restore: getEntitlement,
     getEntitlement,

@@ -40,7 +40,7 @@ export const createLocalPushReceiver = (
     return () => {
       unsubscribe();
       clearTimeout(retry);
-      socket.onclose = null;
+      socket.onmessage = socket.onclose = null;
       socket.close();
     };
   },

@@ -24,6 +24,6 @@ export function createDevPhoneServices(apiUrl: string, devUrl: string): Services
     ...native,
     identity: createTestLogins(controls, ask),
     push: createLocalPushReceiver(devUrl, pushToken, native.connectivity),
-    billing: createLocalBilling(controls, 'dev-phone', ask),
+    billing: createLocalBilling(controls, () => 'dev-phone', ask),
   };
 }

@@ -29,7 +29,10 @@ const connectivity: Connectivity = {
 };
 
 export const browserServices: Services = {
-  apiUrl: window.location.origin,
+  // A page cannot cut its own network, so in airplane mode calls go where no API answers.
+  get apiUrl() {
+    return window.location.origin + (device().airplaneMode ? '/offline' : '');
+  },
   tokenStorage: {
     read: async () => device().token,
     write: async token => void useDevice.setState({token}),
@@ -53,5 +56,5 @@ export const browserServices: Services = {
     timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   },
   push: createLocalPushReceiver(devUrl, device().pushToken, connectivity),
-  billing: createLocalBilling(controls, device().storeAccount, ask),
+  billing: createLocalBilling(controls, () => device().storeAccount, ask),
 };
