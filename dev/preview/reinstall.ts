@@ -1,21 +1,24 @@
 import {controls} from './controls';
-import type {DeviceSettings} from './deviceSettings';
+import type {DeviceSettings, Installation} from './deviceSettings';
 import {useDevice} from './useDevice';
 
-/** Empties the app's storage, as deleting the app does. The new push token restarts the phone. */
-export function reinstall(settings: Partial<DeviceSettings> = {}): void {
+const FIRST_LAUNCH: Installation = {token: null, permission: 'unasked', storage: {}};
+
+/** Replaces all that the app has stored. The new push token restarts the phone. */
+export function reinstall(
+  {storage, ...session} = FIRST_LAUNCH,
+  beforeSample: DeviceSettings['beforeSample'] = null,
+): void {
   localStorage.clear();
-  useDevice.setState({
-    token: null,
-    permission: settings.token ? 'granted' : 'unasked',
-    pushToken: crypto.randomUUID(),
-    beforeSample: null,
-    ...settings,
-  });
+  Object.entries(storage).forEach(([key, value]) => localStorage.setItem(key, value));
+  useDevice.setState({...session, beforeSample, pushToken: crypto.randomUUID()});
 }
 
 export async function switchToSampleAccount(): Promise<void> {
   const sample = await controls.openSampleAccount();
-  const {token, beforeSample} = useDevice.getState();
-  reinstall({token: sample.token, beforeSample: beforeSample ?? {token}});
+  const {token, permission, beforeSample} = useDevice.getState();
+  reinstall(
+    {token: sample.token, permission: 'granted', storage: {}},
+    beforeSample ?? {token, permission, storage: {...localStorage}},
+  );
 }

@@ -49,7 +49,7 @@
     gap: 6px;
   }
 
-  .signals :last-child {
+  .signals > :last-child {
     margin-left: 3px;
     rotate: 90deg;
     scale: 1.35;

@@ -19,7 +19,7 @@ export const account = defineStrings({
       unavailable: 'Signing in isn’t set up for this version of the app.',
     },
     keep: {
-      title: 'Which account do you want to keep?',
+      title: 'Choose the account to keep',
       why: 'That {{provider}} sign-in already belongs to another account.',
       current: 'On this phone',
       other: 'Linked to {{provider}}',
@@ -35,12 +35,12 @@ export const account = defineStrings({
       label: 'Sign out',
       question: 'Sign out on this phone?',
       effect:
-        'This phone stops getting your alerts. Your conditions and plan stay in your account until you sign in again.',
+        'This phone stops getting your alerts. Sign in again to get your conditions and plan back.',
       done: 'You’re signed out.',
     },
     delete: {
       title: 'Delete account',
-      headline: 'Everything in it is erased',
+      headline: 'Everything in it will be erased',
       effect:
         'Your conditions, matches, plan, links and support messages go, on every device. Favourites stay on this phone.',
       yourSteps: 'Steps that only you can take',

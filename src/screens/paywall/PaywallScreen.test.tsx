@@ -5,11 +5,13 @@ import {renderApp, step} from '../../test/renderApp';
 
 const press = text => step(() => fireEvent.press(screen.getByText(text)));
 
-async function openSettings(billing) {
-  startBackend();
+async function openSettings(billing, account = {}) {
+  Object.assign(startBackend().account, account);
   const {services} = await startPhone();
+  services.links.open.mockResolvedValue(undefined);
   await renderApp({...services, billing});
   await press('Settings');
+  return services;
 }
 
 test('a release that was handed no push and no billing says so, and sells nothing', async () => {
@@ -27,4 +29,11 @@ test('nothing is sold when the server could not check the purchase', async () =>
   await press('Upgrade to Pro');
   expect(screen.getByText(/Pro can’t be bought/)).toBeOnTheScreen();
   expect(billing.getPlans).not.toHaveBeenCalled();
+});
+
+test('a subscriber is sent to the store to manage the subscription', async () => {
+  const subscriber = {tier: 'pro', proSource: 'yearly', proExpiresAt: '2030-01-01T00:00:00Z'};
+  const {links} = await openSettings({getEntitlement: async () => null}, subscriber);
+  await press('Manage subscription');
+  expect(links.open).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
 });

@@ -1,6 +1,7 @@
 import {formatYen, type PriceStat} from '@hayamimi/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {radius, space, themedStyles, useTheme} from '../../theme';
 import {SERIES} from './chartLayout';
@@ -12,9 +13,12 @@ export const WeekReadout = ({caption, stat}: {caption: string; stat: PriceStat |
   const {t} = useTranslation();
   return (
     <View style={styles.readout}>
-      <Text variant="caption" bold color="textMuted">
-        {caption}
-      </Text>
+      <View style={styles.heading}>
+        <Text variant="caption" bold>
+          {caption}
+        </Text>
+        <Icon name="gesture-swipe-horizontal" size={18} />
+      </View>
       <View style={styles.columns}>
         {SERIES.map(({key, color}) => (
           <View key={key} accessible style={styles.column}>
@@ -40,6 +44,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.page,
   },
+  heading: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
   columns: {flexDirection: 'row', flexWrap: 'wrap'},
   column: {minWidth: '33%', flexGrow: 1},
   name: {flexDirection: 'row', alignItems: 'center', gap: space.xs},

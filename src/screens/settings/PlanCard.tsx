@@ -1,16 +1,23 @@
 import {ACTIVE_LIMIT, type Account} from '@hayamimi/core';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
+import {showError} from '../../components/notices';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {formatDate} from '../../i18n/time';
+import {services} from '../../services/registry';
 import {useActiveCount} from '../../stores/conditions';
 import {radius, space, themedStyles} from '../../theme';
+
+const STORE_SUBSCRIPTIONS_URL = Platform.select({
+  ios: 'https://apps.apple.com/account/subscriptions',
+  android: 'https://play.google.com/store/account/subscriptions',
+});
 
 export const PlanCard = ({account}: {account: Account}) => {
   const {tier, proSource, proExpiresAt, lapse} = account;
@@ -19,6 +26,7 @@ export const PlanCard = ({account}: {account: Account}) => {
   const navigation = useNavigation();
   const active = useActiveCount();
   const limit = ACTIVE_LIMIT[tier];
+  const {billing, links} = services();
   const isPro = tier === 'pro';
   return (
     <Card>
@@ -65,6 +73,13 @@ export const PlanCard = ({account}: {account: Account}) => {
           icon="lightning-bolt"
           label={t('settings.upgrade')}
           onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
+      {billing && !!proExpiresAt && !!STORE_SUBSCRIPTIONS_URL && (
+        <Button
+          variant="secondary"
+          label={t('settings.manage')}
+          onPress={() => links.open(STORE_SUBSCRIPTIONS_URL).catch(showError)}
         />
       )}
     </Card>

@@ -15,6 +15,7 @@ export const CodeCells = ({code}: {code: string}) => {
       autoComplete="off"
       value={code}
       cellCount={CONSOLE_CODE_LENGTH}
+      textInputStyle={styles.input}
       rootStyle={styles.cells}
       renderCell={({index, symbol}) => (
         <View
@@ -32,6 +33,8 @@ export const CodeCells = ({code}: {code: string}) => {
 
 const useStyles = themedStyles(colors => ({
   cells: {gap: space.xs},
+  // It lies over the cells, for screen readers and for copying.
+  input: {color: 'transparent'},
   cell: {
     flex: 1,
     minHeight: 52,
