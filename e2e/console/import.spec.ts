@@ -111,3 +111,14 @@ test('the template imports as it is, and a workbook or a huge file is turned awa
   await button(page, 'Import 2 conditions').click();
   await expect(cells(page, 'category')).toHaveText(['Cameras', 'Games']);
 });
+
+test('a file dropped anywhere is previewed', async ({page, signIn, createAccount}) => {
+  await signIn(await createAccount());
+  const dataTransfer = await page.evaluateHandle(() => {
+    const dragged = new DataTransfer();
+    dragged.items.add(new File(['lens'], 'list.csv'));
+    return dragged;
+  });
+  await page.getByRole('grid').dispatchEvent('drop', {dataTransfer});
+  await expect(page.getByRole('dialog', {name: 'Preview of list.csv'})).toContainText('lens');
+});

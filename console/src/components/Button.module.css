@@ -42,7 +42,7 @@
   &:is([data-look^='plain'], [data-look='outlined']):enabled:hover:not(:active) {
     background-image: linear-gradient(rgb(128 128 128 / 11%) 0 0);
   }
-  &:not(:has(span)) {
+  &[data-look]:not(:has(span)) {
     width: var(--control-height);
     padding: 0;
     color: var(--muted);

@@ -1,6 +1,9 @@
+/* Hung from the top, so that its controls stay put when its content grows. */
 .dialog {
+  --top: max(24px, 50dvh - 300px);
   width: 520px;
-  max-height: calc(100dvh - 48px);
+  max-height: calc(100dvh - var(--top) - 24px);
+  margin-top: var(--top);
   padding: 0;
   border: 0;
   border-radius: var(--card-radius);
@@ -13,6 +16,7 @@
     flex-direction: column;
   }
   &[data-wide] {
+    --top: max(24px, 50dvh - 400px);
     width: 920px;
   }
   &::backdrop {

@@ -15,7 +15,6 @@
     margin-bottom: 12px;
     color: var(--muted);
     text-wrap: balance;
-    word-break: auto-phrase;
   }
 }
 

@@ -9,7 +9,7 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 4px;
-  padding: 8px 16px 8px 24px;
+  padding: 8px var(--page-margin);
   border-bottom: 1px solid var(--line);
   background: var(--surface);
 }
@@ -37,7 +37,7 @@
   flex: 1;
   flex-direction: column;
   gap: 12px;
-  padding: 16px 24px 0;
+  padding: 16px var(--page-margin) 0;
 }
 
 .footer {

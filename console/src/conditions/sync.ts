@@ -8,6 +8,8 @@ const RETRY_MS = 3 * SECOND;
 const MATCH_REFRESH_MS = 5 * SECOND;
 
 const refreshAll = () => markStale(...TOPICS);
+const hasUnsavedEdits = () => useConditions.getState().pending.length > 0;
+const onUnauthorized = () => noteSessionEnded(hasUnsavedEdits());
 
 /** One request at a time, so that edits arrive in order and an old list never hides a new edit. */
 function startExchanges(signal: AbortSignal) {
@@ -33,7 +35,7 @@ function startExchanges(signal: AbortSignal) {
       }
     } catch (trouble) {
       if (isApiError(trouble, 'unauthorized')) {
-        noteSessionEnded();
+        onUnauthorized();
       } else if (!signal.aborted) {
         useConditions.setState({trouble});
         retry = setTimeout(run, RETRY_MS);
@@ -65,7 +67,7 @@ function listenToServer() {
   };
 
   const apiUrl = window.location.origin;
-  const close = openLiveSocket({apiUrl, onEvent, onUnauthorized: noteSessionEnded});
+  const close = openLiveSocket({apiUrl, onEvent, onUnauthorized});
   return () => {
     close();
     clearTimeout(matchTimer);
@@ -73,7 +75,7 @@ function listenToServer() {
 }
 
 function warnOfUnsavedEdits(event: BeforeUnloadEvent) {
-  if (useConditions.getState().pending.length > 0) {
+  if (hasUnsavedEdits()) {
     event.preventDefault();
   }
 }

@@ -1,11 +1,10 @@
 .list {
-  flex: 0 1 min(46dvh, 480px);
   min-height: 140px;
+  max-height: 520px;
   overflow: auto;
   overflow-anchor: none;
   border: 1px solid var(--line);
   border-radius: var(--control-radius);
-  scrollbar-width: thin;
 
   ul {
     position: relative;
@@ -27,7 +26,7 @@
 }
 
 .none {
-  padding-top: 64px;
+  padding-top: 58px;
   color: var(--muted);
   text-align: center;
 }

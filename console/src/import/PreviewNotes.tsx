@@ -13,6 +13,7 @@ export const PreviewNotes = ({preview: {report, isDone}}: {preview: Preview}) =>
   const isEmpty = rows.length + errors.length === 0;
   const leftInactive = rows.filter(row => row.leftInactive).length;
   const listOf = (values: (string | number)[]) => ({
+    count: values.length,
     list: truncate(values.join(t('listSeparator')), 160),
   });
 

@@ -31,7 +31,7 @@ const Details = ({row: {action, draft, before}}: {row: ImportRow}) => {
     <p className={styles.details}>
       {shown.map(field => (
         <span key={field}>
-          {t(`columns.${field}`)}{' '}
+          {(updated || field !== 'marketplaces') && `${t(`columns.${field}`)} `}
           {updated ? (
             <ValueChange from={describe(updated, field)} to={describe(draft, field)} />
           ) : (

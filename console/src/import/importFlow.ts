@@ -57,18 +57,23 @@ const describeFailure = (error: unknown) =>
     ? error.message
     : describeError(error);
 
+/** Runs one request at a time. Resolves to its report, or to null if there is none to act on. */
 async function attempt(work: ImportFlow['work'], task: () => Promise<Preview>) {
   if (useImport.getState().work) {
     return null;
   }
   useImport.setState({isOpen: true, work, problem: null});
-  const outcome = await task().then(
+  const outcome: Partial<ImportFlow> = await task().then(
     preview => ({preview}),
-    error => ({problem: describeFailure(error)}),
+    // A failure must be seen, even if the dialog was closed meanwhile.
+    error => ({isOpen: true, problem: describeFailure(error)}),
   );
-  // After a sign-out meanwhile, the outcome is not for whoever is there now.
-  useImport.setState(flow => (flow.work ? {...outcome, work: null} : {}));
-  return 'preview' in outcome ? outcome.preview.report : null;
+  const hasSignedOut = useImport.getState().work === null;
+  if (hasSignedOut) {
+    return null;
+  }
+  useImport.setState({...outcome, work: null});
+  return outcome.preview?.report ?? null;
 }
 
 async function send(upload: Upload, dryRun: boolean): Promise<Preview> {
@@ -106,14 +111,14 @@ export const closeImport = () => useImport.setState({isOpen: false});
 export async function confirmImport(preview: Preview) {
   const report = await attempt('importing', () => send(preview, false));
   markStale('conditions');
-  // A failure, or rows that were refused, must be seen even if the dialog was closed meanwhile.
-  useImport.setState({isOpen: !report || report.errors.length > 0});
   if (!report) {
     return;
   }
   clearFilters();
-  if (report.errors.length === 0) {
-    useImport.setState({pasted: ''});
+  if (report.errors.length > 0) {
+    useImport.setState({isOpen: true});
+  } else {
+    useImport.setState({isOpen: false, pasted: ''});
     notify({topic: 'edit', tone: 'good', text: t('import.done', {count: report.imported})});
   }
 }

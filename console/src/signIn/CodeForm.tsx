@@ -36,9 +36,9 @@ export const CodeForm = () => {
       <label className={fields.labelled}>
         {t('signIn.code')}
         <input
-          className={styles.code}
+          className={fields.input}
           value={typed}
-          placeholder="••••••••"
+          placeholder={t('signIn.codeLength')}
           autoFocus
           autoComplete="one-time-code"
           autoCapitalize="characters"

@@ -7,7 +7,6 @@
   border-radius: var(--card-radius);
   background: var(--surface);
   box-shadow: var(--card-shadow);
-  word-break: auto-phrase;
 
   section {
     display: grid;
@@ -31,17 +30,20 @@
   margin-top: 8px;
 }
 
-.code {
-  composes: input from '../components/fields.module.css';
-}
-
-.form .code {
+.form input {
   height: 56px;
   font-size: var(--size-title);
   font-weight: 700;
   letter-spacing: 0.3em;
   text-align: center;
   text-transform: uppercase;
+
+  &:placeholder-shown {
+    font-size: var(--size-lead);
+    font-weight: 400;
+    letter-spacing: normal;
+    text-transform: none;
+  }
 }
 
 .or {

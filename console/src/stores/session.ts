@@ -10,7 +10,7 @@ import {create} from 'zustand';
 import {api} from '../services/api';
 
 /** Why the sign-in page is showing again. */
-export type Farewell = 'signedOut' | 'ended' | 'deleted';
+export type Farewell = 'signedOut' | 'ended' | 'endedUnsaved' | 'deleted';
 
 type Session =
   | {status: 'checking'}
@@ -60,8 +60,8 @@ export async function deleteAccount() {
   setSession({status: 'signedOut', farewell: 'deleted'});
 }
 
-export function noteSessionEnded() {
+export function noteSessionEnded(hadUnsavedEdits: boolean) {
   if (isSignedIn()) {
-    setSession({status: 'signedOut', farewell: 'ended'});
+    setSession({status: 'signedOut', farewell: hadUnsavedEdits ? 'endedUnsaved' : 'ended'});
   }
 }

@@ -1,5 +1,6 @@
 .scroller {
   --header-height: 40px;
+  --end-margin: 72px;
   display: flex;
   flex: 1 1 0;
   flex-direction: column;
@@ -8,7 +9,6 @@
   overflow-anchor: none;
   isolation: isolate;
   scroll-padding-top: var(--header-height);
-  scrollbar-width: thin;
 }
 
 .table {
@@ -71,7 +71,7 @@
 /* The margin lets the last rows, and an error under them, scroll clear of the notices. */
 .body {
   position: relative;
-  margin-bottom: 72px;
+  margin-bottom: var(--end-margin);
 }
 
 .row {
@@ -85,7 +85,8 @@
   &[aria-selected='true'] {
     background: var(--accent-tint);
   }
-  &[data-active='false'] {
+  &[data-active='false'],
+  [data-column='auctionEndAlert']:not(:has(:checked)) + [data-column='auctionMaxPrice'] {
     color: var(--muted);
   }
   &[data-active='true'] [data-column='keyword'] {
@@ -107,6 +108,9 @@
   }
   [data-column][data-cursor]:has([aria-invalid='true']) {
     outline: 2px solid var(--error);
+  }
+  [data-column='keyword']:has(:placeholder-shown) {
+    scroll-margin-bottom: var(--end-margin);
   }
   :is(input, button) {
     outline: 0;

@@ -9,7 +9,7 @@ import {pasteColumn} from './pasteColumn';
 import styles from './Table.module.css';
 import {ROW_HEIGHT, TableRow} from './TableRow';
 import {useCursorFocus, usePlace} from './usePlace';
-import {toggleSelected} from './view';
+import {toggleSelected, useView} from './view';
 
 interface Props {
   rows: readonly Row[];
@@ -22,6 +22,12 @@ export const Table = ({rows, whenEmpty}: Props) => {
   const describe = useDescribeField();
   const scroller = useRef<HTMLDivElement>(null);
   const place = usePlace(rows);
+  const filters = useView(view => view.filters);
+  const sort = useView(view => view.sort);
+
+  useLayoutEffect(() => {
+    scroller.current!.scrollTop = 0;
+  }, [filters, sort]);
   useCursorFocus(scroller, place);
 
   // The cursor's row is drawn even out of sight, so that it keeps the focus and any typed text.

@@ -9,7 +9,7 @@ import {LastMatch} from './LastMatch';
 import styles from './Table.module.css';
 import {useView} from './view';
 
-export const ROW_HEIGHT = 44;
+export const ROW_HEIGHT = 40;
 
 interface Props {
   row: Row;

@@ -36,7 +36,7 @@ export const TextEditor = ({row, field, label}: Props) => {
     }
     if (!isEditing) {
       element.select();
-    } else if (element.selectionStart !== element.selectionEnd) {
+    } else if (element.value === stored) {
       element.setSelectionRange(element.value.length, element.value.length);
     }
   }, [isEditing, stored]);

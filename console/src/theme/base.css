@@ -4,6 +4,8 @@
 
 * {
   box-sizing: border-box;
+  scrollbar-width: thin;
+  scrollbar-color: var(--control-line) transparent;
 }
 
 body {
@@ -15,6 +17,7 @@ body {
     system-ui,
     sans-serif;
   accent-color: var(--accent);
+  word-break: auto-phrase;
 }
 
 h1,

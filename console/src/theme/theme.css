@@ -26,11 +26,15 @@
   --warning-tint: #fff4e0;
   --error: #c62828;
   --error-tint: #fdeeee;
+  --inverse: #2b3038;
+  --on-inverse: #ffffff;
+  --inverse-accent: #90caf9;
 
   --card-shadow: 0 1px 2px rgb(0 0 0 / 6%), 0 2px 8px rgb(0 0 0 / 6%);
   --float-shadow: 0 0 0 1px rgb(0 0 0 / 6%), 0 10px 32px rgb(0 0 0 / 16%);
   --scrim: rgb(20 28 38 / 45%);
 
+  --page-margin: clamp(16px, 2.5vw - 16px, 32px);
   --card-radius: 12px;
   --control-radius: 8px;
   --control-height: 40px;
@@ -70,6 +74,9 @@
     --warning-tint: #3b2c14;
     --error: #ff8a80;
     --error-tint: #42201f;
+    --inverse: #eceef1;
+    --on-inverse: #1e2126;
+    --inverse-accent: #0d5ab0;
 
     --card-shadow: 0 0 0 1px #2a2e35;
     --float-shadow: 0 0 0 1px #434952, 0 10px 32px rgb(0 0 0 / 55%);

@@ -39,7 +39,7 @@ export const FilterBar = () => {
         options={STATUSES.map(value => ({
           value,
           label: t(`toolbar.statuses.${value}`),
-          count: counts[value],
+          count: all > 0 ? counts[value] : undefined,
         }))}
         value={filters.status}
         onChange={status => setFilters({status})}

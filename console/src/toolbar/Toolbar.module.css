@@ -8,7 +8,8 @@
 
 .search {
   position: relative;
-  flex: 0 1 320px;
+  flex: 1 1 200px;
+  max-width: 320px;
 
   svg {
     position: absolute;
@@ -19,6 +20,7 @@
   }
   input {
     padding-left: 38px;
+    text-overflow: ellipsis;
   }
 }
 

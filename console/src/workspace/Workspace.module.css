@@ -48,6 +48,10 @@
   margin-right: 12px;
   color: var(--muted);
   font-size: var(--size-caption);
+
+  @media (width < 520px) {
+    display: none;
+  }
 }
 
 .card {
@@ -74,8 +78,8 @@
 
 .skeleton {
   display: grid;
-  gap: 28px;
-  padding: 14px 16px;
+  gap: 24px;
+  padding: 12px 16px;
   overflow: hidden;
   animation: pulse 0.9s ease-in-out infinite alternate;
 

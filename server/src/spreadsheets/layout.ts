@@ -46,13 +46,14 @@ export function findLayout(text: string): {delimiter: string; header: SheetRecor
 }
 
 /** Each column's field, the names of those that have none, and what is wrong with the header. */
-export function readHeader({cells}: SheetRecord, words: ImportWording) {
+export function readHeader({cells, hasBrokenQuote, lastLine}: SheetRecord, words: ImportWording) {
   const names = cells.slice(0, cells.findLastIndex(Boolean) + 1);
   const columns = names.map(fieldOf);
   const missing = DRAFT_FIELDS.filter(field => !columns.includes(field));
   const unknown = names.filter((name, index) => name !== '' && !columns[index]);
 
   const causes = [
+    ...(hasBrokenQuote ? [words.brokenQuote(lastLine)] : []),
     ...DRAFT_FIELDS.filter(field => columns.indexOf(field) !== columns.lastIndexOf(field)).map(
       field => words.repeatedColumn(CSV_COLUMNS[field]),
     ),

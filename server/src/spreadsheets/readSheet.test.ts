@@ -124,6 +124,7 @@ test.each([
   ['keyword,max\nlens,12,800', 2, /more cells than there are columns/],
   ['keyword,max\nlens,12.800', 2, /max “12.800”.*whole yen/],
   ['keyword,max\n"lens,5\nfilm,6', 2, /not closed.*up to line 3/],
+  ['keyword,"max\nlens,5', 1, /not closed.*up to line 2/],
   ['keyword,active\nlens,maybe', 2, /“maybe”.*true, false/],
   ['keyword,max\n4.90237E+12,5', 2, /rounded/],
   ['Leica M6, black', 1, /one keyword or two cells/],

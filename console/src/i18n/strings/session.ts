@@ -9,6 +9,7 @@ export const session = defineStrings(
       title: 'Sign in',
       lead: 'Edit all your conditions like a spreadsheet.',
       code: 'Code from the app',
+      codeLength: '8 letters and digits',
       submit: 'Sign in',
       incomplete: 'The code has 8 characters.',
       or: 'or use a linked account',
@@ -25,6 +26,8 @@ export const session = defineStrings(
       farewell: {
         signedOut: 'You are signed out.',
         ended: 'Your session has ended. Sign in again to carry on.',
+        endedUnsaved:
+          'Your session ended before your last changes were saved. Sign in and make them again.',
         deleted: 'Your account has been deleted.',
       },
     },
@@ -51,6 +54,7 @@ export const session = defineStrings(
       title: 'サインイン',
       lead: 'すべての条件を、表計算ソフトの感覚で編集できます。',
       code: 'アプリに表示されたコード',
+      codeLength: '英数字8文字',
       submit: 'サインイン',
       incomplete: 'コードは8文字です。',
       or: 'または連携済みのアカウントで',
@@ -68,6 +72,8 @@ export const session = defineStrings(
       farewell: {
         signedOut: 'サインアウトしました。',
         ended: 'セッションが終了しました。もう一度サインインしてください。',
+        endedUnsaved:
+          '直前の変更を保存する前にセッションが終了しました。サインインして変更し直してください。',
         deleted: 'アカウントを削除しました。',
       },
     },
