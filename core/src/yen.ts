@@ -4,7 +4,9 @@ export const formatYen = (amount: number): string =>
   `¥${String(Math.round(amount)).replace(/\B(?=(\d{3})+$)/g, ',')}`;
 
 // Shift_JIS stores the yen sign at the backslash's code.
-const TYPED_YEN = /^(?:[¥\\]|jpy)?\s*(\d+|\d{1,3}(?:,\d{3})+)(?:\.00?)?\s*(?:円|yen|jpy)?$/i;
+const CURRENCY = /^(?:[¥\\]|jpy)|(?:円|yen|jpy)$/gi;
+const DIGITS = /^(\d+|\d{1,3}(?:[, ]\d{3})+)(?:\.00?)?$/;
+const TEN_THOUSANDS = /^(\d+)(?:\.(\d{1,4})万|万(\d,?\d{3}|\d{3})?)$/;
 
 /** Reads a price as people type it. Blank is null, and anything but whole yen is NaN. */
 export function parseTypedYen(typed: string): number | null {
@@ -12,6 +14,8 @@ export function parseTypedYen(typed: string): number | null {
   if (text === '') {
     return null;
   }
-  const digits = TYPED_YEN.exec(text)?.[1];
-  return digits === undefined ? NaN : Number(digits.replace(/,/g, ''));
+  const amount = text.replace(CURRENCY, '').trim();
+  const [, man, decimals = '', rest] = TEN_THOUSANDS.exec(amount) ?? [];
+  const digits = man ? (rest ?? decimals.padEnd(4, '0')) : DIGITS.exec(amount)?.[1];
+  return Number(man ?? 0) * 10_000 + Number(digits?.replace(/[, ]/g, ''));
 }

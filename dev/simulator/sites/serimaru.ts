@@ -45,12 +45,15 @@ export const serimaruRoutes: SiteRoutes = (app, site) => {
         markup`<p id="no-hits">一致する商品はありません。</p>`,
       );
     }
+    const following = first + site.pageSize;
+    const next =
+      following <= lots.length && markup`<a id="next" href="?page=${following}">次へ</a>`;
     const promoted = lots.filter(({status}) => status === 'on_sale').slice(-PROMOTED_ROWS);
     return sendPage(
       reply,
       site,
       '検索',
-      markup`<ol id="lots">${promoted.map(lot => toRow(site, lot, 'featured'))}${rows}</ol>`,
+      markup`<ol id="lots">${promoted.map(lot => toRow(site, lot, 'featured'))}${rows}</ol>${next}`,
     );
   });
 

@@ -62,7 +62,11 @@ async function serveProduct(app: FastifyInstance, context: Context, options: App
 
   await app.register(helmet, securityHeaders);
   await app.register(cookie);
-  await app.register(websocket, {options: {maxPayload: MAX_SOCKET_MESSAGE_BYTES}});
+  await app.register(websocket, {
+    options: {maxPayload: MAX_SOCKET_MESSAGE_BYTES},
+    // A client's broken frame is not the server's error.
+    errorHandler: (_error, socket) => socket.terminate(),
+  });
   await serveOpenApi(app);
   app.decorateRequest('session', null);
   app.addHook('onRequest', authenticate(context));

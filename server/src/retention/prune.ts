@@ -77,6 +77,8 @@ export async function prune({db, clock}: Context, signal: AbortSignal): Promise<
     );
   }
 
+  await remove('sales', sql`sold_at < ${ago('sales')}`);
+
   // The trigger that writes these has no clock.
   await db
     .updateTable('deletedConditions')

@@ -76,15 +76,14 @@ export function takeItems({streams}: SearchState, sort: SearchSort, count: numbe
   const items: Item[] = [];
 
   // Streams take turns. An unranked one gives its own next row, a ranked one the best of them all.
-  for (let turn = 0; items.length < count && streams.some(each => each.waiting[0]); turn++) {
-    const own = streams[turn % streams.length]!;
-    const giver = own.frontier === null ? own : minBy(ranked, headRank)!;
-    const mustRead =
-      own.frontier === null ? own.status === 'open' && !own.waiting[0] : headRank(giver) > bound;
-    if (mustRead) {
-      break;
+  for (let before = -1; items.length > before;) {
+    before = items.length;
+    for (const own of streams) {
+      const giver = own.frontier === null ? own : minBy(ranked, headRank)!;
+      if (items.length < count && (own.frontier === null || headRank(giver) <= bound)) {
+        items.push(...giver.waiting.splice(0, 1));
+      }
     }
-    items.push(...giver.waiting.splice(0, 1));
   }
   return items;
 }

@@ -32,6 +32,8 @@ export interface FeedPosition {
   sweptAt: number;
 }
 
+export type Walk = 'head' | 'sweep';
+
 export interface PageSummary {
   /** For each unpromoted row, the stamp since which it is known. Null for one that is not. */
   knownSince: (number | null)[];
@@ -78,7 +80,7 @@ export function afterFirstPage(page: PageSummary, now: number): FeedPosition {
 
 export function afterPage(
   before: FeedPosition,
-  walk: 'head' | 'sweep',
+  walk: Walk,
   page: PageSummary,
   {maxPages, lateRowSeconds, sweepSeconds}: Pacing,
   now: number,

@@ -77,7 +77,6 @@ export class KeywordSchedule {
     // Pro goes first, but a free keyword that is due gets every other request.
     const entry =
       (this.isFreeTurn ? (forFree ?? forPro) : (forPro ?? forFree)) ??
-      firstOf(newFree) ??
       unreadFor(auction, pollMs, now);
     if (entry) {
       this.isFreeTurn = entry === forPro;
@@ -121,10 +120,11 @@ export class KeywordSchedule {
   /** Free reads are spread evenly over the cycle, so that they never crowd Pro out all at once. */
   private dueFreeKeyword(now: number) {
     const {newFree, free} = this.queues;
-    const isTime = now - this.freeReadAt >= FREE_CYCLE_MS / (free.size + newFree.size);
+    const isTime = now - this.freeReadAt >= FREE_CYCLE_MS / free.size;
     return (
       unreadFor(free, FREE_CYCLE_MS, now) ??
-      (isTime ? (firstOf(newFree) ?? firstOf(free)) : undefined)
+      firstOf(newFree) ??
+      (isTime ? firstOf(free) : undefined)
     );
   }
 

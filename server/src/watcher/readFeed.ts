@@ -1,5 +1,11 @@
 import type {ListQuery} from '../marketplaces/source';
-import {afterFirstPage, afterPage, restartReads, type FeedPosition} from './feedPosition';
+import {
+  afterFirstPage,
+  afterPage,
+  restartReads,
+  type FeedPosition,
+  type Walk,
+} from './feedPosition';
 import {openFeed, savePosition} from './feeds';
 import {ingest} from './ingest';
 import {compareWithSightings, saveSightings, type SightedRow} from './sightings';
@@ -47,14 +53,14 @@ export async function readFeedPage(
     .map(row => ({listing: row.listing, arriving: arrivals.has(row)}));
   await ingest(station, observations, async tx => {
     await savePosition(tx, feed, position, now);
-    await saveSightings(tx, feed.id, rows, walk === 'head' ? position.stamp : null, now);
+    await saveSightings(tx, feed.id, rows, {stamp: position.stamp, walk});
   });
   health.notePoll({hasChanged: ordered.some(row => row.hasChanged), leftGap});
   return position;
 }
 
 /** Unseen rows, but for those below everything seen before, which slid up from a later page. */
-function arrivalsAmong(rows: SightedRow[], position: FeedPosition, walk: 'head' | 'sweep') {
+function arrivalsAmong(rows: SightedRow[], position: FeedPosition, walk: Walk) {
   const lastSeen = rows.findLastIndex(row => row.wasSeen);
   const isBurst = lastSeen < 0 && walk === 'head' && !position.head?.hasMetKnown;
   const above = position.hasSeenEnd || isBurst ? rows : rows.slice(0, lastSeen + 1);

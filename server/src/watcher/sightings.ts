@@ -3,6 +3,7 @@ import {hash} from 'node:crypto';
 import {incoming, insertMany, isAnyOf} from '../db/bulk';
 import type {Db} from '../db/database';
 import type {Listing} from '../marketplaces/source';
+import type {Walk} from './feedPosition';
 
 /** A row of a page, beside what its feed showed before. */
 export interface SightedRow {
@@ -58,20 +59,19 @@ export async function compareWithSightings(
 }
 
 /**
- * Rows become known at `stamp`. A sweep passes null: it can land in the middle of a burst, and
+ * Only the head makes rows known. A sweep can land in the middle of a burst, and
  * rows known there would end the head's read above listings that it has not seen.
  */
 export async function saveSightings(
   tx: Db,
   feedId: number,
   rows: readonly SightedRow[],
-  stamp: number | null,
-  now: number,
+  {stamp, walk}: {stamp: number; walk: Walk},
 ): Promise<void> {
   const sightings = rows.flatMap(({listing, mark, detailMark, ...row}) => {
-    const knownSince = row.knownSince ?? (listing.promoted ? null : stamp);
+    const knownSince = row.knownSince ?? (listing.promoted || walk === 'sweep' ? null : stamp);
     return row.hasChanged || knownSince !== row.knownSince
-      ? [{feedId, itemId: listing.id, mark, detailMark, knownSince, seenAt: new Date(now)}]
+      ? [{feedId, itemId: listing.id, mark, detailMark, knownSince, seenAt: new Date(stamp)}]
       : [];
   });
   if (sightings.length > 0) {

@@ -1,0 +1,17 @@
+import {LocalStore} from '../server/localStore';
+import {testPurchaseCheck} from './purchaseCheck';
+
+testPurchaseCheck(async () => {
+  let now = Date.now();
+  const store = new LocalStore({now: () => now});
+  return {
+    check: store,
+    buy: async planId => store.purchase('buyer', planId).receipt,
+    async waitUntilAfter(moment) {
+      now = moment.getTime() + 1;
+    },
+    async breakStore() {
+      store.unreachable = true;
+    },
+  };
+});
