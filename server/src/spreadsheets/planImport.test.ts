@@ -80,6 +80,22 @@ describe('an import', () => {
     expect(result.errors[0].message).toMatch(/would update.*minimum/);
   });
 
+  test.each([
+    ['keyword', 'Herm?s バッグ,', 'Hermès バッグ'],
+    ['excluded word', 'lens,??訳あり', '🔥訳あり'],
+  ])('refuses a row whose %s lost characters in Shift_JIS', (_field, row, original) => {
+    const stored = [condition('Hermès バッグ'), condition('lens', {excludeWords: ['🔥訳あり']})];
+    expect(runImport(`keyword,exclude\n${row}`, stored)).toMatchObject({
+      list: stored,
+      errors: [{line: 2, message: expect.stringContaining(original)}],
+    });
+  });
+
+  test('accepts a question mark that replaces no stored character', () => {
+    const stored = [condition('ご注文はねこですか！')];
+    expect(runImport('ご注文はいぬですか?', stored).actions).toEqual(['add']);
+  });
+
   test('activates in file order up to the limit, counting places that later rows free', () => {
     const stored = [condition('old'), condition('kept')];
     const csv = 'keyword,active\nfirst,\nsecond,true\nthird,true\nold,false';
@@ -110,7 +126,7 @@ describe('an export', () => {
     );
   });
 
-  test.each(['=1+1', '+a', '-a', '@a', '＝a', '＠a', '0123', '4902370548495', '1/6'])(
+  test.each(['=1+1', '+a', '-a', '@a', '＝a', '＠a', '0123', '4902370548495', '1/6', '#N/A'])(
     'keeps %s as text, and it reads back unchanged',
     keyword => {
       const csv = exportCsv([condition(keyword)]);

@@ -13,6 +13,7 @@ import {
   type ImportRow,
   type Language,
 } from '@hayamimi/core';
+import {createLossyTextFinder} from './lossyText';
 import {foldedKeyword, pairRows} from './pairRows';
 import type {Sheet, SheetRow} from './readSheet';
 import {IMPORT_WORDING} from './wording';
@@ -36,7 +37,17 @@ function toSteps(sheet: Sheet, stored: readonly Condition[], options: ImportOpti
   const pairs = pairRows(sheet, stored);
   const steps: Step[] = [];
   const errors = [...sheet.errors];
+  const words = IMPORT_WORDING[options.language];
+  const findLossyText = createLossyTextFinder(
+    sheet.rows.map(row => row.draft),
+    stored,
+  );
   for (const row of sheet.rows) {
+    const lossy = findLossyText(row.draft);
+    if (lossy) {
+      errors.push({line: row.line, message: words.lossyText(lossy.text, lossy.original)});
+      continue;
+    }
     const paired = pairs.get(row);
     const merged = paired && {...paired, ...pickFields(row.draft, sheet.fields)};
     if (!merged || (options.addsInstead(row.line) && changedFields(paired, merged).length > 0)) {
@@ -48,8 +59,7 @@ function toSteps(sheet: Sheet, stored: readonly Condition[], options: ImportOpti
       steps.push({line: row.line, draft, paired, target: paired});
     } else {
       const causes = error.issues.map(({message}) => describeProblem(message, options.language));
-      const {againstStored} = IMPORT_WORDING[options.language];
-      errors.push({line: row.line, message: [againstStored, ...causes].join(' ')});
+      errors.push({line: row.line, message: [words.againstStored, ...causes].join(' ')});
     }
   }
   return {steps, errors: errors.sort((a, b) => a.line - b.line)};

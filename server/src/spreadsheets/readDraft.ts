@@ -10,8 +10,16 @@ import {
   type Language,
   type MarketplaceId,
 } from '@hayamimi/core';
-import {unguardText} from './textGuard';
-import {categories, itemConditions, switches, type Vocabulary} from './vocabulary';
+import {FORMULA_ERROR, unguardText} from './textGuard';
+import {
+  categories,
+  isDash,
+  itemConditions,
+  meansAny,
+  meansNoFilter,
+  switches,
+  type Vocabulary,
+} from './vocabulary';
 import {IMPORT_WORDING, type ImportWording} from './wording';
 
 type ChoiceField = keyof ImportWording['kinds'];
@@ -22,46 +30,85 @@ const PROBLEMS_OF_ONE_PRICE = ['price_invalid', 'price_out_of_range'];
 // A line break inside a cell separates entries too.
 const splitCell = (cell: string) => cell.split('\n').flatMap(splitTypedList);
 
+// Not `active` or `markets` for a dash: blank turns them on, and a dash may mean the opposite.
+const PLACEHOLDER_TESTS: Partial<Record<DraftField, (cell: string) => boolean>> = {
+  excludeWords: isDash,
+  priceMin: meansNoFilter,
+  priceMax: meansNoFilter,
+  auctionMaxPrice: meansNoFilter,
+  conditions: meansNoFilter,
+  category: meansNoFilter,
+  marketplaces: meansAny,
+};
+
+/** Splits `A/D` or `good; like new`, at the first separator that leaves only known values. */
+function splitChoices(entry: string, known: Vocabulary<unknown>): string[] {
+  const candidates = [[entry], entry.split(/[/／;；・+&]/), entry.split(/\s+/), [...entry]];
+  return candidates.find(parts => parts.every(part => known.find(part) !== undefined)) ?? [entry];
+}
+
 /** Reads one row's cells as a condition, or gives every reason why it is not one. */
 export function readDraft(
-  cellOf: (field: DraftField) => string,
+  getRawCell: (field: DraftField) => string,
   marketplaces: Vocabulary<MarketplaceId>,
   language: Language,
 ): {draft: ConditionDraft} | {causes: string[]} {
   const words = IMPORT_WORDING[language];
   const cellCauses: string[] = [];
 
-  function choose<Value>(field: ChoiceField, known: Vocabulary<Value>, typed: string[]): Value[] {
+  function getCell(field: DraftField): string {
+    const cell = getRawCell(field);
+    return PLACEHOLDER_TESTS[field]?.(cell) ? '' : cell;
+  }
+
+  function lookUpValues<Value>(
+    field: ChoiceField,
+    known: Vocabulary<Value>,
+    typed: string[],
+  ): Value[] {
     const unknown = typed.filter(word => known.find(word) === undefined);
     if (unknown.length > 0) {
       cellCauses.push(words.unknownValue(words.kinds[field], unknown.join('|'), known.valid));
     }
     return typed.flatMap(word => known.find(word) ?? []);
   }
-  const many = <Value>(field: ChoiceField, known: Vocabulary<Value>) =>
-    choose(field, known, [...new Set(splitCell(cellOf(field)))]);
-  const one = <Value>(field: ChoiceField, known: Vocabulary<Value>) =>
-    choose(field, known, [cellOf(field)].filter(Boolean))[0];
 
-  function text(field: DraftField): string {
-    if (ROUNDED_NUMBER.test(cellOf(field))) {
-      cellCauses.push(words.roundedNumber(cellOf(field)));
-    }
-    return unguardText(cellOf(field));
+  function readChoices<Value>(field: ChoiceField, known: Vocabulary<Value>): Value[] {
+    const entries = [...new Set(splitCell(getCell(field)))];
+    return lookUpValues(
+      field,
+      known,
+      entries.flatMap(entry => splitChoices(entry, known)),
+    );
   }
 
-  const markets = many('marketplaces', marketplaces);
+  function readChoice<Value>(field: ChoiceField, known: Vocabulary<Value>): Value | undefined {
+    return lookUpValues(field, known, [getCell(field)].filter(Boolean))[0];
+  }
+
+  function readText(field: DraftField): string {
+    const cell = getCell(field);
+    if (ROUNDED_NUMBER.test(cell)) {
+      cellCauses.push(words.roundedNumber(cell));
+    }
+    if (FORMULA_ERROR.test(cell)) {
+      cellCauses.push(words.formulaError(cell));
+    }
+    return unguardText(cell);
+  }
+
+  const markets = readChoices('marketplaces', marketplaces);
   const parsed = conditionDraftSchema.safeParse({
-    keyword: text('keyword'),
-    excludeWords: splitCell(text('excludeWords')),
-    priceMin: parseTypedYen(cellOf('priceMin')),
-    priceMax: parseTypedYen(cellOf('priceMax')),
-    conditions: many('conditions', itemConditions),
-    category: one('category', categories),
+    keyword: readText('keyword'),
+    excludeWords: splitCell(readText('excludeWords')),
+    priceMin: parseTypedYen(getCell('priceMin')),
+    priceMax: parseTypedYen(getCell('priceMax')),
+    conditions: readChoices('conditions', itemConditions),
+    category: readChoice('category', categories),
     marketplaces: markets.length > 0 ? markets : MARKETPLACE_IDS,
-    active: one('active', switches),
-    auctionEndAlert: one('auctionEndAlert', switches),
-    auctionMaxPrice: parseTypedYen(cellOf('auctionMaxPrice')),
+    active: readChoice('active', switches),
+    auctionEndAlert: readChoice('auctionEndAlert', switches),
+    auctionMaxPrice: parseTypedYen(getCell('auctionMaxPrice')),
   });
   if (parsed.success && cellCauses.length === 0) {
     return {draft: parsed.data};
@@ -71,7 +118,7 @@ export function readDraft(
     const field = path[0] as DraftField;
     const cause = describeProblem(message, language);
     return PROBLEMS_OF_ONE_PRICE.includes(message)
-      ? words.inCell(CSV_COLUMNS[field], cellOf(field), cause)
+      ? words.inCell(CSV_COLUMNS[field], getCell(field), cause)
       : cause;
   });
   return {causes: [...new Set([...ruleCauses, ...cellCauses])]};

@@ -67,6 +67,11 @@ describe('the same three conditions', () => {
     ],
     ['Japanese values', clean.replace('like_new', '未使用に近い').replace('false', 'いいえ')],
     ['a list on several lines', clean.replace('ジャンク|部品取り', '"ジャンク\n部品取り"')],
+    ['a space before a quoted cell', clean.replace(',12800', ', "12,800"')],
+    ['choices joined by slashes', clean.replace('good|fair', 'good / fair').replace('A|D', 'A/D')],
+    ['marketplaces joined by spaces', clean.replace('A|D', 'A D')],
+    ['marketplace letters with no separator', clean.replace('A|D', 'AD')],
+    ['placeholders for blanks', clean.replace(',,,12800,,,A|B|C|D', ',-,なし,12800,Any,–,all')],
   ])('are read from %s', (_name, content) => {
     expect(read(content).errors).toEqual([]);
     expect(draftsOf(content)).toEqual(THREE);
@@ -104,6 +109,10 @@ test('unknown columns are ignored and named', () => {
   });
 });
 
+test('a price beside a number in an ignored column is read', () => {
+  expect(draftsOf('keyword,max,stock\nlens,500,120')).toMatchObject([{priceMax: 500}]);
+});
+
 test('a plain list is one keyword a line', () => {
   expect(draftsOf('lens\n12" single').map(draft => draft.keyword)).toEqual(['lens', '12" single']);
 });
@@ -122,6 +131,13 @@ test.each([
   ['name,min,max\nlens,1,5', 1, /no “keyword” column/],
   ['keyword,max,Max price\nlens,1,5', 1, /Two columns both mean “max”/],
   ['keyword,max\nlens,12,800', 2, /more cells than there are columns/],
+  ['keyword,max,memo\nlens,12,800', 2, /“12,800” is one price or two cells/],
+  ['keyword,max,memo\nlens,120,000', 2, /“120,000” is one price or two cells/],
+  ['keyword,min,max,active\nlens,12,800,,', 2, /“12,800” is one price or two cells/],
+  ['keyword,exclude\nlens,#NAME?', 2, /“#NAME\?” is a spreadsheet error/],
+  ['keyword,max\n#N/A,500', 2, /“#N\/A” is a spreadsheet error/],
+  ['keyword,markets\nlens,none', 2, /marketplace “none”/],
+  ['keyword,active\nlens,-', 2, /active value “-”/],
   ['keyword,max\nlens,12.800', 2, /max “12.800”.*whole yen/],
   ['keyword,max\n"lens,5\nfilm,6', 2, /not closed.*up to line 3/],
   ['keyword,"max\nlens,5', 1, /not closed.*up to line 2/],

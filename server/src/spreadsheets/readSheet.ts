@@ -7,7 +7,7 @@ import {
   type ImportReport,
   type Language,
 } from '@hayamimi/core';
-import {doubtsAbout} from './doubts';
+import {createAmbiguityCheck} from './ambiguities';
 import {findLayout, readHeader} from './layout';
 import {readDraft} from './readDraft';
 import {decode, isWorkbook, splitRecords, type SheetRecord} from './records';
@@ -49,7 +49,7 @@ function readTable(bytes: Uint8Array, words: ImportWording) {
   return {
     header,
     body,
-    isTabbed: delimiter === '\t',
+    delimiter,
     ignoredLines: records
       .filter(record => !isData(record))
       .map(({line}) => line)
@@ -64,7 +64,7 @@ export function readSheet(
   marketplaces: readonly NamedMarketplace[],
 ): Sheet {
   const words = IMPORT_WORDING[language];
-  const {header, body, isTabbed, ignoredLines} = readTable(bytes, words);
+  const {header, body, delimiter, ignoredLines} = readTable(bytes, words);
   const width = Math.max(0, ...body.map(({cells}) => cells.length));
   const {columns, causes, ignoredColumns} = header
     ? readHeader(header, words)
@@ -81,14 +81,13 @@ export function readSheet(
     return {...sheet, ignoredColumns: [], errors: [{line: header.line, message: causes.join(' ')}]};
   }
 
-  const {hasHeader} = sheet;
-  const doubtAbout = doubtsAbout({body, columnCount: columns.length, hasHeader, isTabbed}, words);
+  const checkAmbiguity = createAmbiguityCheck({header, body, columns, delimiter}, words);
   const markets = marketplacesNamed(marketplaces);
   for (const record of body) {
     const {line, cells} = record;
-    const doubt = doubtAbout(record);
-    const reading = doubt
-      ? {causes: [doubt]}
+    const ambiguity = checkAmbiguity(record);
+    const reading = ambiguity
+      ? {causes: [ambiguity]}
       : readDraft(field => cells[columns.indexOf(field)] ?? '', markets, language);
     if ('draft' in reading) {
       sheet.rows.push({line, draft: reading.draft});

@@ -22,12 +22,15 @@ export function decode(bytes: Uint8Array): string {
   return lines.slice(0, lines.findLastIndex(line => /[^\s,;]/.test(line)) + 1).join('\n');
 }
 
-// In `a, "b"` the space hides the quotation marks from the parser.
-const tidy = (cell: string) => cell.replace(/^ +"(.*)"$/, '$1').trim();
+/** Papa Parse recognises a quotation mark only as a cell's first character, so not in `a, "b"`. */
+function trimBeforeQuotedCells(text: string, delimiter: string): string {
+  const quotedCell = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  return text.replace(quotedCell, '$1$2');
+}
 
 /** The rows that hold something, out of the first `limit`. `isCut` says that more follow. */
 export function splitRecords(text: string, delimiter: string, limit: number) {
-  const {data, errors, meta} = Papa.parse<string[]>(text, {
+  const {data, errors, meta} = Papa.parse<string[]>(trimBeforeQuotedCells(text, delimiter), {
     delimiter,
     newline: '\n',
     preview: limit,
@@ -37,7 +40,12 @@ export function splitRecords(text: string, delimiter: string, limit: number) {
   const records = data.map((cells, row): SheetRecord => {
     const line = lastLine + 1;
     lastLine += cells.join('').split('\n').length;
-    return {line, lastLine, cells: cells.map(tidy), hasBrokenQuote: brokenRows.has(row)};
+    return {
+      line,
+      lastLine,
+      cells: cells.map(cell => cell.trim()),
+      hasBrokenQuote: brokenRows.has(row),
+    };
   });
   return {records: records.filter(({cells}) => cells.some(Boolean)), isCut: meta.truncated};
 }

@@ -36,7 +36,7 @@ function vocabulary<Value>(
 }
 
 const HEADINGS: Record<DraftField, string[]> = {
-  keyword: ['キーワード', '検索ワード'],
+  keyword: ['キーワード', '検索ワード', '検索キーワード'],
   excludeWords: ['excluded words', '除外', '除外ワード', '除外キーワード'],
   priceMin: ['min price', 'minimum', 'minimum price', '下限', '下限価格', '最低価格'],
   priceMax: ['max price', 'maximum', 'maximum price', '上限', '上限価格', '最高価格'],
@@ -63,7 +63,15 @@ const NO = [
   'オフ',
   '×',
 ];
+const ANY = ['any', 'all', 'allmarketplaces', 'すべて', '全て', 'すべてのマーケット', '指定なし'];
+const NONE = ['none', 'nolimit', 'notset', 'なし', '上限なし', '下限なし'];
 const languages = Object.values(WORDING);
+
+// Placeholders that people type, or the console shows, in a cell that sets no filter.
+export const isDash = (cell: string) => /^[\p{Dash}ー]$/u.test(cell);
+export const meansAny = (cell: string) => ANY.includes(simplify(cell));
+export const meansNoFilter = (cell: string) =>
+  isDash(cell) || meansAny(cell) || NONE.includes(simplify(cell));
 
 export const headings = vocabulary(DRAFT_FIELDS, field => [CSV_COLUMNS[field], ...HEADINGS[field]]);
 export const switches = vocabulary([true, false], isOn => (isOn ? YES : NO));

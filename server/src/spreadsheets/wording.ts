@@ -27,6 +27,12 @@ const en = {
     `${quoted(value)} looks like a price, but without a header the second column holds excluded words. Add a header row, such as keyword and max.`,
   roundedNumber: (value: string) =>
     `${quoted(value)} is a long number that the spreadsheet has rounded. Format the cell as text and type it again.`,
+  formulaError: (value: string) =>
+    `${quoted(value)} is a spreadsheet error. Format the cell as text and type it again.`,
+  splitPrice: (value: string) =>
+    `It is unclear whether ${quoted(value)} is one price or two cells. Write a price without its comma, or in quotation marks.`,
+  lossyText: (value: string, original: string) =>
+    `${quoted(value)} looks like ${quoted(original)} with characters lost when the file was saved. Type them again, and save as “CSV UTF-8”.`,
   unknownValue: (kind: string, value: string, valid: string[]) =>
     `Unknown ${kind} ${quoted(value)}. Valid values: ${valid.join(', ')}.`,
   inCell: (column: string, value: string, cause: string) => `${column} ${quoted(value)}: ${cause}`,
@@ -61,6 +67,12 @@ const ja: ImportWording = {
     `${bracketed(value)}は価格のようですが、見出し行がない場合、2列目は除外ワードです。keyword、max などの見出し行を付けてください。`,
   roundedNumber: value =>
     `${bracketed(value)}は表計算ソフトが丸めた数値です。セルの書式を文字列にして入力し直してください。`,
+  formulaError: value =>
+    `${bracketed(value)}は表計算ソフトのエラー値です。セルの書式を文字列にして入力し直してください。`,
+  splitPrice: value =>
+    `${bracketed(value)}が1つの価格か2つのセルか判断できません。価格はカンマを除くか、引用符で囲んでください。`,
+  lossyText: (value, original) =>
+    `${bracketed(value)}は${bracketed(original)}が保存時に文字化けしたもののようです。入力し直して「CSV UTF-8」で保存してください。`,
   unknownValue: (kind, value, valid) =>
     `${kind}${bracketed(value)}は使えません。使える値：${valid.join('、')}。`,
   inCell: (column, value, cause) => `${column}${bracketed(value)}：${cause}`,

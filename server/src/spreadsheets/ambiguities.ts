@@ -1,17 +1,21 @@
-import {parseTypedYen, STANDARD_CSV_FIELDS} from '@hayamimi/core';
+import {parseTypedYen, STANDARD_CSV_FIELDS, type DraftField} from '@hayamimi/core';
 import type {SheetRecord} from './records';
 import {simplify} from './vocabulary';
 import type {ImportWording} from './wording';
 
 interface Table {
+  header: SheetRecord | undefined;
   body: SheetRecord[];
-  columnCount: number;
-  hasHeader: boolean;
-  isTabbed: boolean;
+  /** Each column's field. Undefined for a column that is ignored. */
+  columns: (DraftField | undefined)[];
+  delimiter: string;
 }
 
 const LOWEST_LIKELY_PRICE = 100;
 const TOTAL_LABEL = /^(?:(?:grand)?totals?|sum|合計|総計):?$/;
+const PRICE_FIELDS = ['priceMin', 'priceMax', 'auctionMaxPrice'] as const;
+// Two cells that are implausible apart: a price under 100 yen, or a number with a leading zero.
+const SPLIT_PRICE = /^\D?(?:[1-9]\d?,\d{3}|\d{3},0\d\d)円?$/;
 
 function isTotal({cells}: SheetRecord): boolean {
   const [label = '', ...sums] = cells.filter(Boolean);
@@ -28,11 +32,21 @@ function findTitles(body: SheetRecord[]): Set<SheetRecord> {
   return new Set(standsApart ? body.slice(0, start) : []);
 }
 
-/** Returns the function that says why a row might be misread, if it might. */
-export function doubtsAbout({body, columnCount, hasHeader, isTabbed}: Table, words: ImportWording) {
+/** Finds an unquoted `12,800` whose surplus cell is hidden by an ignored column or a blank cell. */
+function findSplitPrice({cells}: SheetRecord, {header, columns}: Table): string | undefined {
+  const isWiderThanHeader = header !== undefined && cells.length > header.cells.length;
+  return PRICE_FIELDS.map(field => columns.indexOf(field))
+    .filter(index => index >= 0 && (isWiderThanHeader || columns[index + 1] === undefined))
+    .map(index => cells.slice(index, index + 2).join(','))
+    .find(text => SPLIT_PRICE.test(text));
+}
+
+/** The returned function gives the error message for a record that could be misread. */
+export function createAmbiguityCheck(table: Table, words: ImportWording) {
+  const {header, body, columns, delimiter} = table;
   const titles = findTitles(body);
 
-  function withoutHeader(record: SheetRecord): string | undefined {
+  function checkWithoutHeader(record: SheetRecord): string | undefined {
     const {cells} = record;
     const second = cells[1];
     if (titles.has(record)) {
@@ -44,19 +58,23 @@ export function doubtsAbout({body, columnCount, hasHeader, isTabbed}: Table, wor
     if (Number(parseTypedYen(second)) >= LOWEST_LIKELY_PRICE) {
       return words.ambiguousPrice(second);
     }
-    return cells.length === 2 && !isTabbed ? words.ambiguousSeparator : undefined;
+    return cells.length === 2 && delimiter !== '\t' ? words.ambiguousSeparator : undefined;
   }
 
   return (record: SheetRecord): string | undefined => {
     if (record.hasBrokenQuote) {
       return words.brokenQuote(record.lastLine);
     }
-    if (record.cells.slice(columnCount).some(Boolean)) {
+    if (record.cells.slice(columns.length).some(Boolean)) {
       return words.extraCells;
+    }
+    const splitPrice = delimiter === ',' && findSplitPrice(record, table);
+    if (splitPrice) {
+      return words.splitPrice(splitPrice);
     }
     if (body.length > 1 && record === body.at(-1) && isTotal(record)) {
       return words.ambiguousTotal;
     }
-    return hasHeader ? undefined : withoutHeader(record);
+    return header ? undefined : checkWithoutHeader(record);
   };
 }
