@@ -8,8 +8,11 @@ import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import {sql} from 'kysely';
 import type {Context} from '../context';
 import {authenticate} from './authenticate';
+import {drainConnectionsOnClose} from './drain';
+import {acceptEmptyBodies} from './emptyBodies';
 import {sendError} from './errors';
 import {serveOpenApi} from './openApi';
+import {warnOfUntrustedProxy} from './proxyWarning';
 import {API_ROUTES} from './routes';
 import {securityHeaders} from './securityHeaders';
 
@@ -31,6 +34,7 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
     routerOptions: {maxParamLength: 512},
     frameworkErrors: sendError,
   });
+  drainConnectionsOnClose(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'There is nothing at this address.');
@@ -51,14 +55,8 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
 async function serveProduct(app: FastifyInstance, context: Context, options: AppOptions) {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-
-  // Many HTTP clients label every request as JSON, even one with no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    {parseAs: 'string'},
-    (request, text, done) => (text === '' ? done(null, undefined) : parseJson(request, text, done)),
-  );
+  acceptEmptyBodies(app);
+  warnOfUntrustedProxy(app);
 
   await app.register(helmet, securityHeaders);
   await app.register(cookie);

@@ -17,7 +17,8 @@ export function buildMetricsApp(context: Context): FastifyInstance {
   const delayed = gauge('marketplace_delayed', '1 while it shows as delayed', 'marketplace');
   const backlog = gauge('alert_backlog', 'Alerts whose push has not been sent', 'state');
 
-  return Fastify().get('/metrics', async (_request, reply) => {
+  // A scrape is not worth delaying a shutdown for.
+  return Fastify({forceCloseConnections: true}).get('/metrics', async (_request, reply) => {
     for (const status of await readStatuses(context)) {
       delayed.labels(status.id).set(Number(status.delayed));
       if (status.lastCheckedAt) {

@@ -174,6 +174,17 @@ test('broken, oversized and mislabelled bodies are refused', async () => {
   ]).toEqual(['bad_request', 'too_large', 'unsupported_type', 'invalid']);
 });
 
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'an empty body labelled %s counts as no body',
+  async contentType => {
+    const response = await fetch(`${server.apiUrl}/v1/accounts`, {
+      method: 'POST',
+      headers: {'content-type': contentType},
+    });
+    expect(response.status).toBe(200);
+  },
+);
+
 test('live sockets are bounded in number and in message size', async () => {
   const {token} = await server.signUp();
   const sockets = await Promise.all(range(21).map(() => openLive(server.apiUrl, token)));
