@@ -1,4 +1,9 @@
-import {databaseSettings, readSettings, type Environment} from '@hayamimi/server/config';
+import {
+  databaseSettings,
+  portSetting,
+  readSettings,
+  type Environment,
+} from '@hayamimi/server/config';
 import {z} from 'zod';
 import type {SimulatorOptions} from '../simulator/simulator';
 import {DEFAULT_DATABASE_URL} from './databases';
@@ -16,12 +21,10 @@ export interface DevOptions {
   settings?: Environment;
 }
 
-const port = z.coerce.number().int().min(0).max(65_535);
-
 const devSettings = z.object({
   DATABASE_URL: databaseSettings.shape.DATABASE_URL.default(DEFAULT_DATABASE_URL),
-  PORT: port.default(4000),
-  DEV_PORT: port.default(4100),
+  PORT: portSetting.default(4000),
+  DEV_PORT: portSetting.default(4100),
   DEV_SEED: z.stringbool().default(true),
   LOG_LEVEL: z.string().default('warn'),
 });

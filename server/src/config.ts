@@ -1,11 +1,22 @@
 import {z} from 'zod';
 import {UsageError} from './runtime/runMain';
 
-const port = z.coerce.number().int().min(0).max(65_535);
+const PORT_RANGE = 'must be a port number from 0 to 65535';
+
+export const portSetting = z.coerce
+  .number(PORT_RANGE)
+  .int(PORT_RANGE)
+  .min(0, PORT_RANGE)
+  .max(65_535, PORT_RANGE);
 const list = z.string().transform(text => text.split(',').map(entry => entry.trim()));
-const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
-  error: "must list your proxies' addresses or CIDR ranges",
-});
+const proxyAddress = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+    error: "must list your proxies' addresses or CIDR ranges",
+  })
+  .refine(range => !range.endsWith('/0'), 'must not be a /0 range, which trusts every client');
+const origin = z
+  .url({protocol: /^https?$/, error: 'must be an http:// or https:// address', abort: true})
+  .refine(url => new URL(url).pathname === '/', 'must have no path');
 
 export const databaseSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// address'),
@@ -15,12 +26,12 @@ export const databaseSettings = z.object({
 const serverSettings = databaseSettings.extend({
   ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: port.default(4000),
-  PUBLIC_URL: z.url({protocol: /^https?$/}).optional(),
+  PORT: portSetting.default(4000),
+  PUBLIC_URL: origin.optional(),
   TRUST_PROXY: list.pipe(z.array(proxyAddress)).optional(),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   METRICS_HOST: z.string().default('127.0.0.1'),
-  METRICS_PORT: port.optional(),
+  METRICS_PORT: portSetting.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 export type Config = z.infer<typeof serverSettings>;
@@ -29,7 +40,9 @@ export type Config = z.infer<typeof serverSettings>;
 export const releaseSettings = serverSettings
   .extend({
     MARKETPLACE_PROFILES: list,
-    SMTP_URL: z.url({protocol: /^smtps?$/}).optional(),
+    SMTP_URL: z
+      .url({protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address'})
+      .optional(),
     MAIL_FROM: z.email().optional(),
     APPLE_BUNDLE_ID: z.string().optional(),
     APPLE_SERVICES_ID: z.string().optional(),
