@@ -97,6 +97,15 @@ test('an operator grants and revokes Pro', async () => {
   await expect(operator('grant', accountId, 'weekly')).rejects.toThrow('Usage');
 });
 
+test.each([
+  ['monthly', '2020-01-01', 'is not in the future'],
+  ['lifetime', '2099-01-01', 'takes no expiry date'],
+])('a %s grant until %s is refused, and the plan is unchanged', async (plan, date, message) => {
+  const user = await server.signUp('yearly');
+  await expect(operator('grant', user.accountId, plan, date)).rejects.toThrow(message);
+  expect(await user.api(endpoints.getAccount)).toMatchObject({proSource: 'yearly'});
+});
+
 test('support requests are listed priority first until they are closed', async () => {
   const write = async (plan, message) =>
     (await server.signUp(plan)).api(endpoints.contactSupport, {

@@ -44,8 +44,17 @@ export const COMMANDS: Record<string, Command> = {
   grant: command(
     'grant ACCOUNT_ID monthly|yearly|lifetime [YYYY-MM-DD]',
     z.tuple([z.guid(), planIdSchema, z.iso.date().optional()]),
-    (tools, [accountId, plan, until]) =>
-      setPlan(tools, accountId, plan, until ? new Date(until) : undefined),
+    async (tools, [accountId, plan, expiryDate]) => {
+      const expiresAt = expiryDate ? new Date(expiryDate) : undefined;
+      if (expiresAt && plan === 'lifetime') {
+        throw new UsageError('A lifetime plan takes no expiry date.');
+      }
+      // It would replace the current grant, lapse at once and pause the account's conditions.
+      if (expiresAt && expiresAt <= dateOn(tools.clock)) {
+        throw new UsageError(`The expiry date ${expiryDate} is not in the future.`);
+      }
+      return setPlan(tools, accountId, plan, expiresAt);
+    },
   ),
 
   revoke: command('revoke ACCOUNT_ID', z.tuple([z.guid()]), (tools, [accountId]) =>

@@ -1,8 +1,10 @@
 import {databaseSettings, readSettings} from '../config';
-import {connectDatabase} from '../db/database';
+import {connectDatabase, hasSqlState} from '../db/database';
 import {systemClock} from '../runtime/clock';
 import {runMain, UsageError} from '../runtime/runMain';
 import {COMMANDS} from './commands';
+
+const UNDEFINED_TABLE = '42P01';
 
 await runMain(async () => {
   const [name = '', ...args] = process.argv.slice(2);
@@ -15,6 +17,10 @@ await runMain(async () => {
   );
   try {
     console.log(await COMMANDS[name]!.run({db, clock: systemClock}, args));
+  } catch (error) {
+    throw hasSqlState(error, UNDEFINED_TABLE)
+      ? new UsageError('DATABASE_URL: this database has not been migrated by the server')
+      : error;
   } finally {
     await pool.end();
   }
