@@ -2,6 +2,7 @@ import {isPlainObject, mapValues} from 'es-toolkit';
 import type {RequestTemplate} from './profile';
 
 const PLACEHOLDER = /\{(\w+|env\.\w+)\}/g;
+export const ENV_PREFIX = 'env.';
 
 export type Placeholders = Record<string, string | number | null | undefined>;
 

@@ -2,19 +2,17 @@ import {toItemId} from '@hayamimi/core';
 import type {Environment} from '../../config';
 import {UsageError} from '../../runtime/runMain';
 import {SourceError, type ListQuery, type MarketplaceSource} from '../source';
-import {buildRequest, placeholdersIn, type Placeholders} from './buildRequest';
+import {buildRequest, ENV_PREFIX, placeholdersIn, type Placeholders} from './buildRequest';
 import {originOf, type Profile, type RequestTemplate} from './profile';
 import {pageValueOf, readItemReply, readListReply} from './readReply';
 import {send} from './send';
-
-const REQUEST_VALUES = ['keyword', 'page', 'priceMin', 'priceMax', 'id'];
 
 /** The one HTTP connector. Everything particular to a marketplace is in its profile. */
 export function createConnector(profile: Profile, env: Environment): MarketplaceSource {
   const {id, name, color, pacing, timeResolutionSeconds, requests, encoding} = profile;
   const origins = profile.hosts.map(originOf);
   const userAgent = `Hayamimi/1.0 (listing watcher${env.PUBLIC_URL ? `; +${env.PUBLIC_URL}` : ''})`;
-  const secrets = secretsFor(profile, env);
+  const secrets = readSecrets(profile, env);
 
   const ask = (template: RequestTemplate, values: Placeholders, signal: AbortSignal) =>
     send(buildRequest(template, {...values, ...secrets}), {origins, encoding, userAgent}, signal);
@@ -58,20 +56,16 @@ export function createConnector(profile: Profile, env: Environment): Marketplace
   };
 }
 
-function secretsFor(profile: Profile, env: Environment): Placeholders {
+/** The value of each `{env.NAME}` placeholder in the profile's requests. */
+function readSecrets(profile: Profile, env: Environment): Placeholders {
   const secrets: Placeholders = {};
-  for (const placeholder of Object.values(profile.requests).flatMap(placeholdersIn)) {
-    const variable = /^env\.(.+)/.exec(placeholder)?.[1];
-    if (variable && !env[variable]) {
+  const placeholders = Object.values(profile.requests).flatMap(placeholdersIn);
+  for (const placeholder of placeholders.filter(name => name.startsWith(ENV_PREFIX))) {
+    const variable = placeholder.slice(ENV_PREFIX.length);
+    if (!env[variable]) {
       throw new UsageError(`${variable}: must be set, as the profile of ${profile.name} uses it`);
     }
-    if (variable) {
-      secrets[placeholder] = env[variable];
-    } else if (!REQUEST_VALUES.includes(placeholder)) {
-      throw new UsageError(
-        `MARKETPLACE_PROFILES: ${profile.name} uses an unknown {${placeholder}}`,
-      );
-    }
+    secrets[placeholder] = env[variable];
   }
   return secrets;
 }

@@ -11,11 +11,24 @@ test.each([
   [{hosts: ['https://example.invalid/']}, 'hosts.0'],
   [{listReply: {results: 'ul >> [['}}, 'listReply.results'],
   [{listReply: {fields: {id: {pattern: '('}}}}, 'listReply.fields.id.pattern'],
+  [{pageUrl: 'http://127.0.0.1:4100/goods'}, 'pageUrl'],
   [{categories: {x: 'cameras'}}, 'categories.x'],
   [{pacing: {requestPerSecond: 1}}, 'pacing'],
 ])('%j is refused at %s', (change, path) => {
   const {error} = profileSchema.safeParse(toMerged(sound, change));
   expect(error.issues.map(issue => issue.path.join('.'))).toEqual([path]);
+});
+
+test.each([
+  [{search: {url: 'http://127.0.0.1:4100/s?page={page}'}}, 'Must use {keyword}'],
+  [{sold: {url: 'http://127.0.0.1:4100/s?q={keyword}'}}, 'Must use {page}'],
+  [{item: {url: 'http://127.0.0.1:4100/item'}}, 'Must use {id}'],
+  [{item: {headers: {'X-Key': '{key}'}}}, 'Unknown placeholder {key}'],
+  [{item: {json: {}}}, '"json" and "form" need "method": "POST"'],
+  [{item: {method: 'POST', json: {}, form: {}}}, 'Use "json" or "form", not both'],
+])('the request template %j is refused: %s', (requests, message) => {
+  const {error} = profileSchema.safeParse(toMerged(sound, {requests}));
+  expect(error.issues).toMatchObject([{path: ['requests', ...Object.keys(requests)], message}]);
 });
 
 test('a secret comes from the environment, and must be set', () => {

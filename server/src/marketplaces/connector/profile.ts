@@ -8,6 +8,7 @@ import {
 import {attempt} from 'es-toolkit';
 import {z} from 'zod';
 import {isValidQuery, type DocumentFormat} from './document';
+import {validateRequest, type RequestName} from './validateRequest';
 
 // docs/marketplace-profiles.md explains every key.
 
@@ -143,22 +144,30 @@ export const profileSchema = z
   })
   .superRefine((profile, context) => {
     const {requests, hosts, pageUrl, itemReply} = profile;
-    const require = (holds: unknown, path: string, message: string) =>
-      holds || context.addIssue({code: 'custom', path: path.split('.'), message});
-    const requireOwnHost = (url: string, path: string) =>
-      require(hosts.some(host =>
-        url.startsWith(`${originOf(host)}/`),
-      ), path, 'Must start with https://, one of "hosts" and a slash');
+    const addIssue = (path: string, message: string) =>
+      context.addIssue({code: 'custom', path: path.split('.'), message});
+    const requireOwnHost = (url: string, path: string) => {
+      if (!hosts.some(host => url.startsWith(`${originOf(host)}/`))) {
+        addIssue(path, 'Must start with https://, one of "hosts" and a slash');
+      }
+    };
 
-    require(requests.newest || profile.probeKeyword, 'probeKeyword', 'Needed without "newest"');
-    Object.entries(requests).forEach(([name, {url}]) =>
-      requireOwnHost(url, `requests.${name}.url`),
-    );
+    if (!requests.newest && !profile.probeKeyword) {
+      addIssue('probeKeyword', 'Needed without "newest"');
+    }
+    for (const [name, template] of Object.entries(requests)) {
+      requireOwnHost(template.url, `requests.${name}.url`);
+      for (const message of validateRequest(name as RequestName, template)) {
+        addIssue(`requests.${name}`, message);
+      }
+    }
     if (pageUrl) {
       requireOwnHost(pageUrl, 'pageUrl');
-    } else {
-      const isMapped = profile.listReply.fields.pageUrl && itemReply.fields.pageUrl;
-      require(isMapped, 'pageUrl', 'Needed unless both replies map "pageUrl"');
+      if (!pageUrl.includes('{id}')) {
+        addIssue('pageUrl', 'Must use {id}');
+      }
+    } else if (!profile.listReply.fields.pageUrl || !itemReply.fields.pageUrl) {
+      addIssue('pageUrl', 'Needed unless both replies map "pageUrl"');
     }
   });
 
