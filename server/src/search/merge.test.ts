@@ -1,4 +1,4 @@
-import {chunk} from 'es-toolkit';
+import {chunk, range} from 'es-toolkit';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {addItems, frontierOf, hasMore, startSearch, takeItems} from './merge';
@@ -39,4 +39,18 @@ test('lists in bump order merge into one list in listed order, with every item o
       expect(shown.map(item => Date.parse(item.listedAt))).toEqual(expected);
     }),
   );
+});
+
+test('an unranked stream stops when the ranked one needs its next page', () => {
+  const state = startSearch('', ['A', 'C']);
+  const [ranked, unranked] = state.streams;
+  const createItems = (marketplace, count) =>
+    range(count).map(index => ({id: `${marketplace}:${index}`, marketplace, priceJpy: index}));
+  ranked.frontier = 9;
+  unranked.frontier = null;
+  addItems(state, ranked, createItems('A', 10), 'cheapest');
+  addItems(state, unranked, createItems('C', 50), 'cheapest');
+
+  const items = takeItems(state, 'cheapest', 30);
+  expect(items.map(item => item.marketplace).join('')).toBe('AC'.repeat(10));
 });

@@ -4,6 +4,8 @@ import type {Listing} from '../marketplaces/source';
 
 // Ranks are stored as JSON, which has no infinity.
 const LAST = Number.MAX_SAFE_INTEGER;
+// Enough rows to fill a phone's screen.
+const MIN_PAGE_SIZE = 8;
 
 /** One marketplace's share of a search. */
 export interface Stream {
@@ -66,23 +68,51 @@ export function addItems(
 export const readyCount = ({waiting, frontier}: Stream, sort: SearchSort): number =>
   waiting.filter(item => frontier === null || rankOf(item, sort) <= frontier).length;
 
+const isRanked = (stream: Stream) => stream.frontier !== null;
+const isOpen = (stream: Stream) => stream.status === 'open';
+
+/** The best rank that an unread row can have. Infinity when no ranked stream has unread rows. */
+function getUnreadBound(streams: readonly Stream[]): number {
+  const openStreams = streams.filter(isRanked).filter(isOpen);
+  return Math.min(...openStreams.map(stream => stream.frontier!));
+}
+
+/** Whether more rows must be read before a page of `MIN_PAGE_SIZE` can be merged in order. */
+export function needsMoreRows({streams}: SearchState, sort: SearchSort): boolean {
+  const bound = getUnreadBound(streams);
+  const rankedCount = streams
+    .filter(isRanked)
+    .flatMap(stream => stream.waiting)
+    .filter(item => rankOf(item, sort) <= bound).length;
+  return streams
+    .filter(isOpen)
+    .some(stream => (isRanked(stream) ? rankedCount : stream.waiting.length) < MIN_PAGE_SIZE);
+}
+
 /** Takes up to `count` items, for as long as no unread row could belong before the next one. */
 export function takeItems({streams}: SearchState, sort: SearchSort, count: number): Item[] {
-  const ranked = streams.filter(stream => stream.frontier !== null);
-  const bound = Math.min(
-    ...ranked.filter(({status}) => status === 'open').map(each => each.frontier!),
-  );
-  const headRank = ({waiting}: Stream) => (waiting[0] ? rankOf(waiting[0], sort) : Infinity);
+  const bound = getUnreadBound(streams);
+  const getHeadRank = (stream: Stream) => rankOf(stream.waiting[0]!, sort);
+  const findBestRankedStream = () =>
+    minBy(
+      streams.filter(each => isRanked(each) && each.waiting[0] && getHeadRank(each) <= bound),
+      getHeadRank,
+    );
   const items: Item[] = [];
 
-  // Streams take turns. An unranked one gives its own next row, a ranked one the best of them all.
-  for (let before = -1; items.length > before;) {
-    before = items.length;
-    for (const own of streams) {
-      const giver = own.frontier === null ? own : minBy(ranked, headRank)!;
-      if (items.length < count && (own.frontier === null || headRank(giver) <= bound)) {
-        items.push(...giver.waiting.splice(0, 1));
+  // Round robin. An unranked stream supplies its own next row, a ranked one the best ranked row.
+  for (let previousCount = -1; items.length > previousCount;) {
+    previousCount = items.length;
+    for (const stream of streams) {
+      const source = isRanked(stream) ? findBestRankedStream() : stream;
+      if (source && items.length < count) {
+        items.push(...source.waiting.splice(0, 1));
       }
+    }
+    // An unranked stream must not fill the page while the ranked ones wait for their next read.
+    const isAwaitingRead = bound < Infinity && !findBestRankedStream();
+    if (isAwaitingRead && items.length >= MIN_PAGE_SIZE) {
+      break;
     }
   }
   return items;

@@ -6,7 +6,7 @@ import {route} from '../http/route';
 import {readStatuses} from '../marketplaces/status';
 import {hasMore, startSearch, takeItems, type SearchState} from './merge';
 import {resumeSearch, saveSearch} from './savedPages';
-import {nextItems, readStream} from './search';
+import {readNextPage, readStream} from './search';
 
 export function searchRoutes(app: FastifyInstance, context: Context): void {
   const start = (key: string, {marketplaces}: Criteria) =>
@@ -30,7 +30,7 @@ export function searchRoutes(app: FastifyInstance, context: Context): void {
     const state = query.cursor
       ? await resumeSearch(context, accountId, query.cursor, key)
       : start(key, query);
-    const items = await nextItems(context, state, query, query.sort);
+    const items = await readNextPage(context, state, query, query.sort);
     const [nextCursor, marketplaces] = await Promise.all([
       hasMore(state) ? saveSearch(context, accountId, state) : null,
       describeMarketplaces(state),

@@ -1,7 +1,8 @@
 import {endpoints, MARKETPLACE_IDS, MINUTE} from '@hayamimi/core';
 import {range} from 'es-toolkit';
+import {once} from 'node:events';
 import {afterEach, beforeAll, expect, test} from 'vitest';
-import {shareTestServer} from '../../test/testServer';
+import {ownTestServer, shareTestServer} from '../../test/testServer';
 
 const server = shareTestServer();
 let user;
@@ -41,6 +42,30 @@ test.each(['newest', 'cheapest'])(
     expect(ranks).toEqual(ranks.toSorted((a, b) => a - b));
   },
 );
+
+test('rows with no listed time alternate with the rest, also behind a page of bumped rows', async () => {
+  for (const index of range(60)) {
+    server.list('A', {title: 'bumped', listedAt: server.clock.now() - (index + 1) * MINUTE});
+    server.list('C', {title: 'bumped'});
+  }
+  const {items} = await search({keyword: 'bumped', marketplaces: ['A', 'C']});
+  expect(items.map(item => item.marketplace).join('')).toBe('AC'.repeat(15));
+});
+
+test('a lookup of 100 items does not make a search time out', async () => {
+  const slowServer = await ownTestServer({
+    settings: {ROLE: 'api'},
+    simulator: {pacing: {requestsPerSecond: 5}},
+  });
+  const {api} = await slowServer.signUp();
+  const id = slowServer.list('A', {title: 'camera'});
+  const lookup = api(endpoints.lookUpItems, {body: {ids: range(100).map(index => `A:${index}`)}});
+  await once(slowServer.simulator.events, 'request');
+
+  const {items} = await api(endpoints.search, {query: {keyword: 'camera'}});
+  await lookup;
+  expect(idsOf(items)).toEqual([id]);
+});
 
 test('a cursor can be retried, and belongs to its search and its account', async () => {
   range(45).forEach(() => server.list('A', {title: 'cursor'}));

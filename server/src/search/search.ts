@@ -15,7 +15,7 @@ import {judgeListings} from './judgeListings';
 import {
   addItems,
   frontierOf,
-  hasMore,
+  needsMoreRows,
   readyCount,
   takeItems,
   type SearchState,
@@ -23,7 +23,6 @@ import {
 } from './merge';
 
 const PAGE_SIZE = 30;
-const SCREENFUL = 8;
 const MAX_RESULTS = 2000;
 // A round may start until the first limit, so a reply takes less than the app's ten seconds.
 const TIME_TO_FILL_MS = 2 * SECOND;
@@ -68,25 +67,24 @@ export async function readStream(
   return itemsThat('excluded');
 }
 
-/** The next page of a search, which moves `state` on. */
-export async function nextItems(
+/** Returns the next page of a search, and advances `state` past it. */
+export async function readNextPage(
   context: Context,
   state: SearchState,
   criteria: Criteria,
   sort: SearchSort,
 ): Promise<Item[]> {
-  const filling = AbortSignal.timeout(TIME_TO_FILL_MS);
-  const items = takeItems(state, sort, PAGE_SIZE);
-  for (
-    let round = 0;
-    round < MAX_ROUNDS && items.length < SCREENFUL && hasMore(state) && !filling.aborted;
-    round++
-  ) {
-    const low = state.streams.filter(
+  const fillTimeout = AbortSignal.timeout(TIME_TO_FILL_MS);
+  for (let round = 0; round < MAX_ROUNDS && !fillTimeout.aborted; round++) {
+    if (!needsMoreRows(state, sort)) {
+      break;
+    }
+    const streamsToRead = state.streams.filter(
       stream => stream.status === 'open' && readyCount(stream, sort) < PAGE_SIZE,
     );
-    await Promise.all(low.map(stream => readStream(context, state, stream, criteria, sort)));
-    items.push(...takeItems(state, sort, PAGE_SIZE - items.length));
+    await Promise.all(
+      streamsToRead.map(stream => readStream(context, state, stream, criteria, sort)),
+    );
   }
-  return items;
+  return takeItems(state, sort, PAGE_SIZE);
 }
