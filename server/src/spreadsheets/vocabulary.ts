@@ -23,7 +23,7 @@ export const simplify = (typed: string): string =>
     .toLowerCase()
     .replace(/[\s_\-・\p{Default_Ignorable_Code_Point}]/gu, '');
 
-function vocabulary<Value>(
+function createVocabulary<Value>(
   values: readonly Value[],
   otherNames: (value: Value) => string[],
 ): Vocabulary<Value> {
@@ -32,7 +32,12 @@ function vocabulary<Value>(
     ...values.flatMap(value => otherNames(value).map(name => entry(name, value))),
     ...values.map(value => entry(String(value), value)),
   ]);
-  return {find: typed => byName.get(simplify(typed)), valid: values.map(String)};
+  // Most cells are as an export wrote them, and need no normalisation.
+  const byExportedName = new Map(values.map(value => [String(value), value]));
+  return {
+    find: typed => byExportedName.get(typed) ?? byName.get(simplify(typed)),
+    valid: [...byExportedName.keys()],
+  };
 }
 
 const HEADINGS: Record<DraftField, string[]> = {
@@ -73,16 +78,21 @@ export const meansAny = (cell: string) => ANY.includes(simplify(cell));
 export const meansNoFilter = (cell: string) =>
   isDash(cell) || meansAny(cell) || NONE.includes(simplify(cell));
 
-export const headings = vocabulary(DRAFT_FIELDS, field => [CSV_COLUMNS[field], ...HEADINGS[field]]);
-export const switches = vocabulary([true, false], isOn => (isOn ? YES : NO));
-export const categories = vocabulary(CATEGORIES, id =>
+export const headings = createVocabulary(DRAFT_FIELDS, field => [
+  CSV_COLUMNS[field],
+  ...HEADINGS[field],
+]);
+export const switches = createVocabulary([true, false], isOn => (isOn ? YES : NO));
+export const categories = createVocabulary(CATEGORIES, id =>
   languages.map(words => words.categories[id]),
 );
-export const itemConditions = vocabulary(ITEM_CONDITIONS, id =>
+export const itemConditions = createVocabulary(ITEM_CONDITIONS, id =>
   languages.map(words => words.itemConditions[id]),
 );
 
 export type NamedMarketplace = Pick<MarketplaceStatus, 'id' | 'name'>;
 
 export const marketplacesNamed = (named: readonly NamedMarketplace[]) =>
-  vocabulary(MARKETPLACE_IDS, slot => named.filter(({id}) => id === slot).map(({name}) => name));
+  createVocabulary(MARKETPLACE_IDS, slot =>
+    named.filter(({id}) => id === slot).map(({name}) => name),
+  );
