@@ -20,6 +20,9 @@ const problem = (key: Problem) => key;
 
 const LIST_SEPARATOR = /[,，、､|｜]/;
 
+// Allows repeated values, and bounds the number of issues that one invalid list can raise.
+const MAX_ENUM_LIST_LENGTH = 100;
+
 /** Splits a list as people type it: `ジャンク、部品取り` or `junk | box only`. */
 export const splitTypedList = (typed: string): string[] =>
   typed
@@ -71,11 +74,16 @@ export const criteriaFields = {
   excludeWords: excludeWordsSchema,
   priceMin: priceSchema,
   priceMax: priceSchema,
-  conditions: z.array(itemConditionSchema).nullish().transform(inOrderOf(ITEM_CONDITIONS)),
+  conditions: z
+    .array(itemConditionSchema)
+    .max(MAX_ENUM_LIST_LENGTH)
+    .nullish()
+    .transform(inOrderOf(ITEM_CONDITIONS)),
   category: optional(categorySchema, null),
   marketplaces: z
     .array(marketplaceIdSchema, problem('marketplace_required'))
     .min(1, problem('marketplace_required'))
+    .max(MAX_ENUM_LIST_LENGTH)
     .transform(inOrderOf(MARKETPLACE_IDS)),
 };
 

@@ -13,9 +13,22 @@ import {queryNumber} from './query';
 const byId = z.object({id: conditionIdSchema});
 const versioned = byId.extend({version: versionSchema});
 
-export const conditionBatchSchema = z.object({
-  save: z.array(versioned.extend({draft: conditionDraftSchema})).max(MAX_CONDITIONS),
-  remove: z.array(versioned).max(MAX_CONDITIONS),
+/**
+ * A list that is validated only up to its first invalid entry. Collecting the issues of 20,000
+ * invalid entries would block the server's event loop for seconds.
+ */
+const createBatchListSchema = <Entry extends z.ZodType>(entrySchema: Entry) =>
+  z.preprocess((entries: z.input<Entry>[]) => {
+    if (!Array.isArray(entries) || entries.length > MAX_CONDITIONS) {
+      return entries;
+    }
+    const invalidIndex = entries.findIndex(entry => !entrySchema.safeParse(entry).success);
+    return invalidIndex === -1 ? entries : entries.slice(0, invalidIndex + 1);
+  }, z.array(entrySchema).max(MAX_CONDITIONS));
+
+const conditionBatchSchema = z.object({
+  save: createBatchListSchema(versioned.extend({draft: conditionDraftSchema})),
+  remove: createBatchListSchema(versioned),
 });
 export type ConditionBatch = z.output<typeof conditionBatchSchema>;
 

@@ -9,10 +9,10 @@ import {sql} from 'kysely';
 import type {Context} from '../context';
 import {authenticate} from './authenticate';
 import {drainConnectionsOnClose} from './drain';
-import {acceptEmptyBodies} from './emptyBodies';
 import {sendError} from './errors';
 import {serveOpenApi} from './openApi';
 import {warnOfUntrustedProxy} from './proxyWarning';
+import {acceptEmptyBodies, discardOversizedBodies} from './requestBodies';
 import {API_ROUTES} from './routes';
 import {securityHeaders} from './securityHeaders';
 
@@ -56,6 +56,7 @@ async function serveProduct(app: FastifyInstance, context: Context, options: App
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   acceptEmptyBodies(app);
+  discardOversizedBodies(app);
   warnOfUntrustedProxy(app);
 
   await app.register(helmet, securityHeaders);

@@ -1,4 +1,4 @@
-import {endpoints, errorReplySchema} from '@hayamimi/core';
+import {endpoints, errorReplySchema, MAX_IMPORT_BYTES} from '@hayamimi/core';
 import axios from 'axios';
 import {range} from 'es-toolkit';
 import fc from 'fast-check';
@@ -172,6 +172,28 @@ test('broken, oversized and mislabelled bodies are refused', async () => {
     await codeFor('x', 'image/png'),
     await codeFor(''),
   ]).toEqual(['bad_request', 'too_large', 'unsupported_type', 'invalid']);
+});
+
+test('a client that is still uploading an oversized import receives the 413', async () => {
+  const {headers} = await server.signUp();
+  const response = await fetch(`${server.apiUrl}/v1/conditions/import`, {
+    method: 'POST',
+    headers: {...headers, 'content-type': 'text/csv'},
+    body: Buffer.alloc(4 * MAX_IMPORT_BYTES, 'a'),
+  });
+  expect(await response.json()).toMatchObject({error: {code: 'too_large'}});
+});
+
+test('validation of a batch stops at its first invalid entry', async () => {
+  const {api} = await server.signUp();
+  const save = ['camera', '', '', ''].map(keyword => ({
+    id: randomUUID(),
+    version: 0,
+    draft: {keyword, marketplaces: ['A']},
+  }));
+  await expect(api(endpoints.changeConditions, {body: {save, remove: []}})).rejects.toMatchObject({
+    message: 'save/1/draft/keyword: Enter a keyword. It cannot be blank.',
+  });
 });
 
 test.each(['application/json', 'application/x-www-form-urlencoded'])(
