@@ -94,3 +94,8 @@ test('it is overloaded when the budget cannot give Pro a median of 20 seconds', 
     true,
   ]);
 });
+
+test('first reads of many free keywords leave five requests in six to Pro keywords', () => {
+  const reads = readTimes(scheduleOf([...many(400, 'free'), ...many(20, 'pro')]), 10 * MINUTE);
+  expect(reads.pro0).toHaveLength(25);
+});

@@ -7,6 +7,8 @@ import type {WatchedCondition} from './watchedCondition';
 const FREE_CYCLE_MS = FREE_ALERT_DELAY_MS - 5 * MINUTE;
 // A listing waits half a cycle at the median, and Pro is promised 20 seconds.
 const LONGEST_PRO_CYCLE_MS = 40 * SECOND;
+// While Pro keywords are due, first reads of free keywords get one request in this many.
+const REQUESTS_PER_FIRST_FREE_READ = 6;
 
 type Watcher = Pick<WatchedCondition, 'keyword' | 'tier' | 'auctionEndAlert' | 'newSince'>;
 
@@ -72,11 +74,12 @@ export class KeywordSchedule {
     const resumable = [...this.queues.resuming].filter(entry => entry.resumeAt! <= now);
     const pollMs = this.pacing.pollSeconds * SECOND;
     const forPro = resumable.find(isPro) ?? firstOf(newPro) ?? unreadFor(pro, pollMs, now);
-    const forFree = resumable.find(entry => !isPro(entry)) ?? this.dueFreeKeyword(now);
+    const forFree = resumable.find(entry => !isPro(entry)) ?? this.findDueFreeKeyword(now);
 
     // Pro goes first, but a free keyword that is due gets every other request.
     const entry =
       (this.isFreeTurn ? (forFree ?? forPro) : (forPro ?? forFree)) ??
+      firstOf(newFree) ??
       unreadFor(auction, pollMs, now);
     if (entry) {
       this.isFreeTurn = entry === forPro;
@@ -117,15 +120,25 @@ export class KeywordSchedule {
     );
   }
 
-  /** Free reads are spread evenly over the cycle, so that they never crowd Pro out all at once. */
-  private dueFreeKeyword(now: number) {
+  /** Free reads are spread evenly over `FREE_CYCLE_MS`, so that they do not starve Pro keywords. */
+  private findDueFreeKeyword(now: number) {
     const {newFree, free} = this.queues;
-    const isTime = now - this.freeReadAt >= FREE_CYCLE_MS / free.size;
-    return (
-      unreadFor(free, FREE_CYCLE_MS, now) ??
-      firstOf(newFree) ??
-      (isTime ? firstOf(free) : undefined)
+    const elapsedMs = now - this.freeReadAt;
+    const slotMs = SECOND / this.pacing.requestsPerSecond;
+    const readIntervalMs = FREE_CYCLE_MS / (free.size + newFree.size);
+    // One slot shorter, because a read starts up to one slot after it is due.
+    const firstReadIntervalMs = Math.min(
+      readIntervalMs - slotMs,
+      REQUESTS_PER_FIRST_FREE_READ * slotMs,
     );
+    const unread = firstOf(newFree);
+    if (
+      unread &&
+      (elapsedMs >= firstReadIntervalMs || now - unread.watchedSince >= FREE_CYCLE_MS)
+    ) {
+      return unread;
+    }
+    return elapsedMs >= readIntervalMs ? firstOf(free) : unreadFor(free, FREE_CYCLE_MS, now);
   }
 
   /** Moves the keyword to the queues that it belongs in. Where it stays, it keeps its place. */
