@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {describeError} from '../i18n/describeError';
 import {useIsOffline} from '../stores/connection';
 import {radius, space, TONES, TOUCH_TARGET, useTheme, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
+import {showError} from './notices';
 import {Text} from './Text';
 import {TextButton, type Action} from './TextButton';
 
@@ -32,6 +34,35 @@ export const Banner = ({icon, message, tone = 'warning', action, rounded}: Props
 export const OfflineBanner = () => {
   const {t} = useTranslation();
   return useIsOffline() && <Banner icon="cloud-off-outline" message={t('common.offlineBanner')} />;
+};
+
+/** The error state of one part of a screen. */
+export const ErrorBanner = ({error, onRetry}: {error: unknown; onRetry(): void}) => {
+  const {t} = useTranslation();
+  const action = {label: t('common.retry'), onPress: onRetry};
+  return (
+    <Banner rounded icon="cloud-alert-outline" message={describeError(error)} action={action} />
+  );
+};
+
+interface RefreshBannerProps {
+  /** Why the last refresh failed. Falsy when it did not, or when nothing is cached. */
+  error: unknown;
+  onRetry(): Promise<unknown>;
+}
+
+/** Marks the content below as cached, while offline or after a failed refresh. */
+export const RefreshBanner = ({error, onRetry}: RefreshBannerProps) => {
+  const {t} = useTranslation();
+  return useIsOffline() || !error ? (
+    <OfflineBanner />
+  ) : (
+    <Banner
+      icon="cloud-alert-outline"
+      message={t('common.refreshFailed')}
+      action={{label: t('common.retry'), onPress: () => onRetry().catch(showError)}}
+    />
+  );
 };
 
 const styles = StyleSheet.create({

@@ -9,11 +9,17 @@ type PurchaseOutcome = 'granted' | 'cancelled' | 'nothingToRestore' | 'waiting';
 /** The receipts that the server has ruled on since launch, for each account. */
 const answered = new Set<string>();
 
+let isRedemptionPending = false;
+
+/** True when the last receipt sent got no decision from the server, and must be sent again. */
+export const hasPendingRedemption = (): boolean => isRedemptionPending;
+
 const keyOf = ({receipt}: Entitlement) => `${useAccount.getState().account?.id} ${receipt}`;
 
 async function redeem(entitlement: Entitlement): Promise<PurchaseOutcome> {
   const key = keyOf(entitlement);
   answered.delete(key);
+  isRedemptionPending = false;
   try {
     setAccount(await api(endpoints.redeemPurchase, {body: {receipt: entitlement.receipt}}));
     answered.add(key);
@@ -23,6 +29,7 @@ async function redeem(entitlement: Entitlement): Promise<PurchaseOutcome> {
       answered.add(key);
       throw error;
     }
+    isRedemptionPending = true;
     return 'waiting';
   }
 }
@@ -40,6 +47,7 @@ export async function restorePurchases(billing: Billing): Promise<PurchaseOutcom
 /** Hands over a purchase that never reached the server, as when the app was closed in between. */
 export async function redeemWaitingPurchase(): Promise<void> {
   const entitlement = await services().billing?.getEntitlement();
+  isRedemptionPending = false;
   const {account} = useAccount.getState();
   if (!entitlement || !account || answered.has(keyOf(entitlement))) {
     return;

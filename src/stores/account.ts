@@ -3,6 +3,7 @@ import {
   capabilitiesSchema,
   endpoints,
   type Account,
+  type Capabilities,
   type Tier,
 } from '@hayamimi/core';
 import {z} from 'zod';
@@ -22,6 +23,7 @@ export const useAccount = createStoredStore(
     }),
   },
   {account: null, capabilities: null},
+  {accountError: null as unknown},
 );
 resetWithSession(useAccount);
 
@@ -35,22 +37,41 @@ export function setAccount(account: Account): void {
 }
 
 export const refreshAccount = oneAtATime(async () => {
-  const before = useAccount.getState().account;
-  const account = await api(endpoints.getAccount);
-  // An account set meanwhile may be newer than this reply.
-  setAccount(useAccount.getState().account === before ? account : await api(endpoints.getAccount));
+  try {
+    const before = useAccount.getState().account;
+    const reply = await api(endpoints.getAccount);
+    // An account set meanwhile may be newer than this reply.
+    const isStale = useAccount.getState().account !== before;
+    const account = isStale ? await api(endpoints.getAccount) : reply;
+    useAccount.setState({account, accountError: null});
+  } catch (error) {
+    useAccount.setState({accountError: error});
+    throw error;
+  }
 });
 
-export async function refreshCapabilities(): Promise<void> {
-  useAccount.setState({capabilities: await api(endpoints.getCapabilities)});
+export async function refreshCapabilities(): Promise<Capabilities> {
+  const capabilities = await api(endpoints.getCapabilities);
+  useAccount.setState({capabilities});
+  return capabilities;
 }
 
-async function leaveAccount(tellServer: () => Promise<void>): Promise<void> {
-  const token = await openSession();
-  await tellServer();
-  // The live socket may have heard first, and a fresh session may already be open.
-  if (useSession.getState().token === token) {
-    await endSession();
+let isLeaving = false;
+
+/** True during a sign-out or deletion that was requested on this phone. */
+export const isLeavingAccount = (): boolean => isLeaving;
+
+async function leaveAccount(sendRequest: () => Promise<void>): Promise<void> {
+  isLeaving = true;
+  try {
+    const token = await openSession();
+    await sendRequest();
+    // The live socket may have ended this session first, and a fresh one may already be open.
+    if (useSession.getState().token === token) {
+      await endSession();
+    }
+  } finally {
+    isLeaving = false;
   }
 }
 

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {i18n} from '../i18n';
 import {api} from '../services/api';
 import {setServerTime} from './clock';
+import {useIsOffline} from './connection';
 import {createStoredStore} from './createStoredStore';
 import {oneAtATime} from './oneAtATime';
 
@@ -13,6 +14,7 @@ export const useMarketplaces = createStoredStore(
     schema: z.object({marketplaces: z.array(marketplaceStatusSchema)}),
   },
   {marketplaces: []},
+  {isCurrent: false},
 );
 
 export const findMarketplace = (id: MarketplaceId, {marketplaces} = useMarketplaces.getState()) =>
@@ -21,8 +23,19 @@ export const findMarketplace = (id: MarketplaceId, {marketplaces} = useMarketpla
 export const marketplaceName = (id: MarketplaceId, state = useMarketplaces.getState()): string =>
   findMarketplace(id, state)?.name ?? i18n.t('item.marketplaceSlot', {id});
 
+/** False while the statuses come from the cache, when none may be shown as on time. */
+export function useIsStatusCurrent(): boolean {
+  const offline = useIsOffline();
+  return useMarketplaces(state => state.isCurrent) && !offline;
+}
+
 export const refreshMarketplaces = oneAtATime(async () => {
-  const {marketplaces, now} = await api(endpoints.listMarketplaces);
-  setServerTime(now);
-  useMarketplaces.setState({marketplaces});
+  try {
+    const {marketplaces, now} = await api(endpoints.listMarketplaces);
+    setServerTime(now);
+    useMarketplaces.setState({marketplaces, isCurrent: true});
+  } catch (error) {
+    useMarketplaces.setState({isCurrent: false});
+    throw error;
+  }
 });

@@ -1,4 +1,4 @@
-import {redeemWaitingPurchase} from '../services/purchases';
+import {hasPendingRedemption, redeemWaitingPurchase} from '../services/purchases';
 import {reportError} from '../services/registry';
 import {refreshAccount, refreshCapabilities} from '../stores/account';
 import {refreshConditions, useEditQueue} from '../stores/conditions';
@@ -33,12 +33,17 @@ export function refreshAll(): Promise<void> {
   );
 }
 
-/** Refreshes everything if anything was missed, and otherwise only the marketplaces' health. */
+/** Retries whatever failed since the last call, and refreshes the marketplaces' health. */
 export function catchUp(): Promise<void> {
   const isBehind =
     hasFailed ||
     isOffline() ||
     useFeed.getState().error ||
     useEditQueue.getState().edits.length > 0;
-  return isBehind ? refreshAll() : inBackground(refreshMarketplaces());
+  if (isBehind) {
+    return refreshAll();
+  }
+  return hasPendingRedemption()
+    ? inBackground(refreshMarketplaces(), redeemWaitingPurchase())
+    : inBackground(refreshMarketplaces());
 }

@@ -1,10 +1,12 @@
 import {SECOND} from '@hayamimi/core';
+import {focusManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
-import {followLanguage} from '../i18n';
+import {showNotice} from '../components/notices';
+import {followLanguage, i18n} from '../i18n';
 import {queryClient} from '../services/queryClient';
 import {services} from '../services/registry';
 import type {Unsubscribe} from '../services/types';
-import {useAccount} from '../stores/account';
+import {isLeavingAccount, useAccount} from '../stores/account';
 import {startClock} from '../stores/clock';
 import {useServerCopy} from '../stores/conditions';
 import {useConnection} from '../stores/connection';
@@ -25,6 +27,7 @@ const followNetwork = () =>
 
 function followFocus(): Unsubscribe {
   const subscription = AppState.addEventListener('change', state => {
+    focusManager.setFocused(state === 'active');
     if (state === 'active') {
       followLanguage(services().locale.languageTag());
       void inBackground(refreshPermission(), refreshAll());
@@ -61,6 +64,14 @@ function followAccountId(): Unsubscribe {
   });
 }
 
+/** An account deleted elsewhere empties this phone, which must not look like lost data. */
+const announceRevokedSession = () =>
+  useAccount.subscribe(({account}, previous) => {
+    if (previous.account && !account && !isLeavingAccount()) {
+      showNotice(i18n.t('errors.unauthorized'), {tone: 'error'});
+    }
+  });
+
 /** A condition that is restored, or comes from another account, brings rows deep in the feed. */
 const followOldMatches = () =>
   useServerCopy.subscribe(({conditions}, previous) => {
@@ -76,6 +87,7 @@ export function startSync(): Unsubscribe {
     startClock(),
     followSession(),
     followAccountId(),
+    announceRevokedSession(),
     followOldMatches(),
     usePermission.subscribe(() => inBackground(registerPushToken())),
     followNetwork(),

@@ -25,6 +25,15 @@ export function startBackend() {
       consoleSessionCount: 0,
       createdAt: NOW,
     },
+    capabilities: {
+      push: true,
+      purchases: false,
+      mail: false,
+      sms: false,
+      apple: null,
+      google: null,
+      consoleUrl: 'https://console.example',
+    },
     tokens: ['first-token'],
     conditions: new Map(),
     matches: [],
@@ -32,6 +41,8 @@ export function startBackend() {
     requests: [],
     /** One is used up by each request: `request_lost`, `reply_lost`, an error code, or null. */
     faults: [],
+    /** Routes, such as `get matches`, that answer every request with a 500. */
+    failingRoutes: [],
     addConditions: conditions => conditions.forEach(each => backend.conditions.set(each.id, each)),
   };
 
@@ -47,15 +58,8 @@ export function startBackend() {
     },
     'get account': () => backend.account,
     'delete session': () => undefined,
-    'get capabilities': () => ({
-      push: true,
-      purchases: false,
-      mail: false,
-      sms: false,
-      apple: null,
-      google: null,
-      consoleUrl: 'https://console.example',
-    }),
+    'get capabilities': () => backend.capabilities,
+    'post purchases': () => Object.assign(backend.account, {tier: 'pro', proSource: 'lifetime'}),
     'get marketplaces': () => ({
       now: NOW,
       marketplaces: [
@@ -110,7 +114,11 @@ export function startBackend() {
       ) {
         refuse('unauthorized');
       }
-      const reply = routes[`${method} ${resource}`]({id, query, body: data && JSON.parse(data)});
+      const route = `${method} ${resource}`;
+      if (backend.failingRoutes.includes(route)) {
+        refuse('internal');
+      }
+      const reply = routes[route]({id, query, body: data && JSON.parse(data)});
       return {status: reply ? 200 : 204, data: reply};
     } catch ({code, message, details}) {
       return {status: ERROR_STATUS[code], data: {error: {code, message, ...details}}};

@@ -1,4 +1,5 @@
-import {act, render} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import App from '../../App';
 import {settled} from './phone';
 
@@ -18,6 +19,20 @@ export async function renderApp(services) {
   global.WebSocket = class {
     close() {}
   };
+  AppState.addEventListener.mockClear();
   render(<App services={services} />);
   await step();
+}
+
+/** Presses the last control with this text, which is the dialog's where a row has the same text. */
+export const pressText = text => step(() => fireEvent.press(screen.getAllByText(text).at(-1)));
+
+export const pressLabel = label => step(() => fireEvent.press(screen.getByLabelText(label)));
+
+export async function resumeFromBackground() {
+  for (const state of ['background', 'active']) {
+    await step(() =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
+    );
+  }
 }

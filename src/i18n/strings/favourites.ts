@@ -13,6 +13,7 @@ export const favourites = defineStrings({
     none: 'No favourites yet',
     noneHint:
       'Tap the heart on an item, or press and hold it in a list. Favourites stay on this phone.',
+    search: 'Search for items',
   },
   ja: {
     title: 'お気に入り',
@@ -26,5 +27,6 @@ export const favourites = defineStrings({
     none: 'お気に入りはまだありません',
     noneHint:
       '商品のハートをタップするか、一覧で長押しして追加します。この端末にだけ保存されます。',
+    search: '商品を探す',
   },
 });

@@ -4,10 +4,11 @@ import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../components/Dialog';
+import {Group} from '../../components/Group';
 import {showError, showNotice} from '../../components/notices';
 import {Row} from '../../components/Row';
 import {signOut} from '../../stores/account';
-import {Group} from '../../components/Group';
+import {sendEdits} from '../../stores/conditions';
 import {linkedProviders} from './providers';
 
 export const LeaveGroup = ({account}: {account: Account}) => {
@@ -16,7 +17,8 @@ export const LeaveGroup = ({account}: {account: Account}) => {
   const [confirming, setConfirming] = useState(false);
   const close = () => setConfirming(false);
   const leave = useMutation({
-    mutationFn: signOut,
+    // Signing out clears the edit queue, so the queue must reach the server first.
+    mutationFn: () => sendEdits().then(signOut),
     onSuccess: () => showNotice(t('account.signOut.done')),
     onError: showError,
     onSettled: close,

@@ -1,12 +1,13 @@
 import type {AccountChoice, Provider} from '@hayamimi/core';
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {Banner, OfflineBanner} from '../../components/Banner';
+import {Banner, ErrorBanner, OfflineBanner} from '../../components/Banner';
 import {EmptyState} from '../../components/EmptyState';
 import {showError, showNotice} from '../../components/notices';
 import {Screen} from '../../components/Screen';
+import {Loading, Skeleton} from '../../components/Skeleton';
 import type {ScreenProps} from '../../navigation/routes';
-import {useAccount} from '../../stores/account';
+import {refreshCapabilities} from '../../stores/account';
 import {KeepAccountSheet} from './KeepAccountSheet';
 import {keepAccount, linkProvider} from './linking';
 import {ProviderButton} from './ProviderButton';
@@ -25,10 +26,30 @@ async function signIn(provider: Provider) {
   return result;
 }
 
+/** Replaces the buttons while the server's providers are loading, failed to load, or are none. */
+const NoProviders = () => {
+  const {t} = useTranslation();
+  const {data, error, refetch} = useQuery({
+    queryKey: ['capabilities'],
+    queryFn: refreshCapabilities,
+    gcTime: 0,
+  });
+  if (data) {
+    return <Banner rounded icon="information-outline" message={t('account.signIn.unavailable')} />;
+  }
+  return error ? (
+    <ErrorBanner error={error} onRetry={refetch} />
+  ) : (
+    <Loading>
+      <Skeleton height={48} />
+      <Skeleton height={48} />
+    </Loading>
+  );
+};
+
 export const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
   const {t} = useTranslation();
   const providers = useOfferedProviders();
-  const serverIsKnown = useAccount(state => state.capabilities !== null);
   const attempt = useMutation({
     mutationFn: signIn,
     onSuccess({status}, provider) {
@@ -53,10 +74,7 @@ export const SignInScreen = ({navigation}: ScreenProps<'SignIn'>) => {
       scroll
       title={t('account.signIn.title')}
       banner={<OfflineBanner />}
-      footer={buttons.length > 0 && buttons}>
-      {serverIsKnown && buttons.length === 0 && (
-        <Banner rounded icon="information-outline" message={t('account.signIn.unavailable')} />
-      )}
+      footer={buttons.length > 0 ? buttons : <NoProviders />}>
       <EmptyState
         icon="cellphone-arrow-down"
         title={t('account.signIn.headline')}

@@ -3,10 +3,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {RefreshBanner} from '../../components/Banner';
 import {CardList, ListHeading} from '../../components/CardList';
-import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
-import {showError} from '../../components/notices';
 import {SearchBar} from '../../components/SearchBar';
 import {Tag} from '../../components/Tag';
 import {Toolbar} from '../../components/Toolbar';
@@ -61,22 +61,16 @@ export const ConditionList = ({banners}: {banners: ReactNode}) => {
     navigation.navigate('ConditionEditor');
   };
 
-  const renderEmpty = () => {
-    if (list.length > 0) {
-      const action = {label: t('conditions.showAll'), onPress: () => setFilter('')};
-      return (
-        <EmptyState icon="filter-off-outline" title={t('conditions.filteredOut')} action={action} />
-      );
-    }
-    if (isLoaded) {
-      return <NoConditions />;
-    }
-    return error ? (
-      <ErrorState error={error} onRetry={() => refreshConditions().catch(showError)} />
+  const emptyState =
+    list.length > 0 ? (
+      <EmptyState
+        icon="filter-off-outline"
+        title={t('conditions.filteredOut')}
+        action={{label: t('conditions.showAll'), onPress: () => setFilter('')}}
+      />
     ) : (
-      <ConditionSkeletons />
+      <NoConditions skeleton={<ConditionSkeletons />} />
     );
-  };
 
   return (
     <>
@@ -97,13 +91,14 @@ export const ConditionList = ({banners}: {banners: ReactNode}) => {
           onPress={create}
         />
       </Toolbar>
+      <RefreshBanner error={(isLoaded || list.length > 0) && error} onRetry={refreshConditions} />
       {banners}
       <CardList
         testID="conditions"
         data={rows}
         renderItem={renderRow}
         ListHeaderComponent={list.length > 0 ? Heading : null}
-        ListEmptyComponent={renderEmpty()}
+        ListEmptyComponent={emptyState}
         onRefresh={refreshConditions}
       />
     </>

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createStore, useStore} from 'zustand';
-import {OfflineBanner} from '../../components/Banner';
+import {RefreshBanner} from '../../components/Banner';
 import {EmptyState} from '../../components/EmptyState';
 import {MatchList} from '../../components/items/MatchList';
 import type {PriceScope} from '../../navigation/routes';
@@ -40,7 +40,7 @@ export const ConditionMatches = ({condition, scope, onBrowse}: Props) => {
 
   return (
     <>
-      <OfflineBanner />
+      <RefreshBanner error={pages.matches && pages.error} onRetry={pager.refresh} />
       <MatchList
         {...pages}
         pager={pager}

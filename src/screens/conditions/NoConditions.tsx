@@ -1,10 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {showError} from '../../components/notices';
+import {refreshConditions, useConditions} from '../../stores/conditions';
 
-export const NoConditions = () => {
+/** For an empty list of conditions, which may also be still loading or have failed to load. */
+export const NoConditions = ({skeleton}: {skeleton: ReactElement}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {isLoaded, error} = useConditions();
+  if (!isLoaded) {
+    return error ? (
+      <ErrorState error={error} onRetry={() => refreshConditions().catch(showError)} />
+    ) : (
+      skeleton
+    );
+  }
   return (
     <EmptyState
       icon="bell-plus-outline"

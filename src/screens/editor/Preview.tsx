@@ -2,12 +2,11 @@ import {endpoints, MINUTE} from '@hayamimi/core';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Banner} from '../../components/Banner';
+import {ErrorBanner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {SkippedBanner, skippedIn} from '../../components/items/SkippedBanner';
 import type {SearchCriteria} from '../../components/items/useSearch';
 import {Text} from '../../components/Text';
-import {describeError} from '../../i18n/describeError';
 import {api} from '../../services/api';
 import {useIsOffline} from '../../stores/connection';
 import {pressedStyle, space} from '../../theme';
@@ -31,10 +30,7 @@ const Findings = ({criteria}: {criteria: SearchCriteria}) => {
   });
 
   if (error) {
-    const action = {label: t('common.retry'), onPress: refetch};
-    return (
-      <Banner rounded icon="cloud-alert-outline" message={describeError(error)} action={action} />
-    );
+    return <ErrorBanner error={error} onRetry={refetch} />;
   }
   if (!data) {
     return <ShelfSkeleton />;

@@ -1,6 +1,6 @@
 import {UnreachableError, type Item} from '@hayamimi/core';
 import {useTranslation} from 'react-i18next';
-import {Banner, OfflineBanner} from '../../components/Banner';
+import {Banner, RefreshBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState, ErrorState} from '../../components/EmptyState';
@@ -48,7 +48,7 @@ export const ItemScreen = ({route: {params}}: ScreenProps<'ItemDetail'>) => {
   const {t} = useTranslation();
   const tier = useTier();
   const reading = useItem(params);
-  const {item, match, isStale, refetch} = reading;
+  const {item, match, error, isGone, isStale, refetch} = reading;
 
   if (!item) {
     return (
@@ -71,7 +71,7 @@ export const ItemScreen = ({route: {params}}: ScreenProps<'ItemDetail'>) => {
             action={{label: t('common.retry'), onPress: refetch}}
           />
         ) : (
-          <OfflineBanner />
+          <RefreshBanner error={!isGone && error} onRetry={refetch} />
         )
       }
       footer={

@@ -22,6 +22,8 @@ export function useItem({itemId: id, ...given}: StackParams['ItemDetail']) {
     queryKey: ['item', id],
     queryFn: ({signal}) => api(endpoints.getItem, {params: {id}, signal}),
     refetchInterval: ({state}) => isOpenAuction(state.data?.item) && AUCTION_REFRESH_MS,
+    // The user may be returning from the marketplace, having bid or bought.
+    refetchOnWindowFocus: true,
     enabled: useIsFocused() && !offline,
     gcTime: 0,
   });
@@ -42,7 +44,7 @@ export function useItem({itemId: id, ...given}: StackParams['ItemDetail']) {
     match,
     error,
     isGone,
-    isStale: !offline && !isGone && (!!error || !!data?.stale),
+    isStale: !offline && !error && !!data?.stale,
     refetch,
   };
 }

@@ -1,9 +1,10 @@
-import {ApiError, type Billing, type PlanId} from '@hayamimi/core';
+import {ApiError, PLAN_IDS, type Billing, type PlanId} from '@hayamimi/core';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, OfflineBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
 import {Screen} from '../../components/Screen';
 import {Loading, Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
@@ -65,9 +66,11 @@ export const Checkout = ({billing}: {billing: Billing}) => {
       <Benefits />
       {plans.isPending && (
         <Loading>
-          <Skeleton height={68} />
-          <Skeleton height={68} />
-          <Skeleton height={68} />
+          {PLAN_IDS.map(id => (
+            <Card key={id}>
+              <Skeleton height={36} />
+            </Card>
+          ))}
         </Loading>
       )}
       {!plans.isPending && !plan && (

@@ -1,16 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {startBackend} from '../../test/backend';
 import {startPhone} from '../../test/phone';
-import {renderApp, step} from '../../test/renderApp';
-
-const press = text => step(() => fireEvent.press(screen.getByText(text)));
+import {pressText, renderApp, step} from '../../test/renderApp';
 
 async function openSettings(billing, account = {}) {
   Object.assign(startBackend().account, account);
   const {services} = await startPhone();
   services.links.open.mockResolvedValue(undefined);
   await renderApp({...services, billing});
-  await press('Settings');
+  await pressText('Settings');
   return services;
 }
 
@@ -18,7 +16,7 @@ test('a release that was handed no push and no billing says so, and sells nothin
   await openSettings(null);
   expect(screen.getByText(/alerts arrive only while the app is open/)).toBeOnTheScreen();
 
-  await press('Upgrade to Pro');
+  await pressText('Upgrade to Pro');
   expect(screen.getByText(/Pro can’t be bought/)).toBeOnTheScreen();
   expect(screen.queryByText('Restore purchases')).toBeNull();
 });
@@ -26,7 +24,7 @@ test('a release that was handed no push and no billing says so, and sells nothin
 test('nothing is sold when the server could not check the purchase', async () => {
   const billing = {getPlans: jest.fn(), getEntitlement: async () => null};
   await openSettings(billing);
-  await press('Upgrade to Pro');
+  await pressText('Upgrade to Pro');
   expect(screen.getByText(/Pro can’t be bought/)).toBeOnTheScreen();
   expect(billing.getPlans).not.toHaveBeenCalled();
 });
@@ -34,6 +32,30 @@ test('nothing is sold when the server could not check the purchase', async () =>
 test('a subscriber is sent to the store to manage the subscription', async () => {
   const subscriber = {tier: 'pro', proSource: 'yearly', proExpiresAt: '2030-01-01T00:00:00Z'};
   const {links} = await openSettings({getEntitlement: async () => null}, subscriber);
-  await press('Manage subscription');
+  await pressText('Manage subscription');
   expect(links.open).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
+});
+
+test('a paid purchase that the server failed to record is sent again without user action', async () => {
+  const backend = startBackend();
+  backend.capabilities.purchases = true;
+  backend.failingRoutes = ['post purchases'];
+  let entitlement = null;
+  const billing = {
+    getPlans: async () => [{id: 'lifetime', price: 100, displayPrice: '¥100', trialDays: null}],
+    getEntitlement: async () => entitlement,
+    async purchase(planId) {
+      entitlement = {planId, receipt: 'receipt-1'};
+      return {status: 'purchased', entitlement};
+    },
+  };
+  await renderApp({...(await startPhone()).services, billing});
+  await pressText('Settings');
+  await pressText('Upgrade to Pro');
+  await pressText(/^Buy/);
+  expect(backend.account.tier).toBe('free');
+
+  backend.failingRoutes = [];
+  await step(() => jest.advanceTimersByTimeAsync(10_000));
+  expect(backend.account.tier).toBe('pro');
 });

@@ -1,17 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {OfflineBanner} from '../../components/Banner';
+import {Group} from '../../components/Group';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
-import {Loading, Skeleton} from '../../components/Skeleton';
 import {Tag} from '../../components/Tag';
 import {useAccount} from '../../stores/account';
-import {useIsOffline} from '../../stores/connection';
 import {AccountGroup} from '../account/AccountGroup';
 import {LeaveGroup} from '../account/LeaveGroup';
 import {About} from './About';
+import {AccountPlaceholder} from './AccountPlaceholder';
 import {ConsoleGroup} from './console/ConsoleGroup';
-import {Group} from '../../components/Group';
 import {NotificationsGroup} from './notifications/NotificationsGroup';
 import {PlanCard} from './PlanCard';
 
@@ -19,7 +18,6 @@ export const SettingsScreen = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const account = useAccount(state => state.account);
-  const offline = useIsOffline();
   return (
     <Screen isTab scroll title={t('common.tabs.Settings')} banner={<OfflineBanner />}>
       {account && (
@@ -30,12 +28,7 @@ export const SettingsScreen = () => {
           <ConsoleGroup sessionCount={account.consoleSessionCount} />
         </>
       )}
-      {!account && !offline && (
-        <Loading>
-          <Skeleton height={180} />
-          <Skeleton height={160} />
-        </Loading>
-      )}
+      {!account && <AccountPlaceholder />}
       <Group title={t('settings.help')}>
         <Row
           chevron

@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {RefreshBanner} from '../../components/Banner';
 import {ListHeading} from '../../components/CardList';
 import {EmptyState} from '../../components/EmptyState';
+import {ItemSkeletons} from '../../components/items/ItemCard';
 import {MatchList} from '../../components/items/MatchList';
 import {TextButton} from '../../components/TextButton';
 import {openWatch} from '../../navigation/navigationRef';
@@ -29,7 +31,7 @@ const NoMatches = () => {
   const tier = useTier();
   const count = useActiveCount();
   if (useConditions(state => state.list.length === 0)) {
-    return <NoConditions />;
+    return <NoConditions skeleton={<ItemSkeletons />} />;
   }
   return count > 0 ? (
     <EmptyState
@@ -47,16 +49,22 @@ const NoMatches = () => {
   );
 };
 
-export const Feed = ({banners}: {banners: ReactNode}) => (
-  <>
-    <HealthStrip />
-    {banners}
-    <MatchList
-      {...useFeed()}
-      matches={useFeedMatches()}
-      pager={feedPager}
-      heading={<Heading />}
-      empty={<NoMatches />}
-    />
-  </>
-);
+export const Feed = ({banners}: {banners: ReactNode}) => {
+  const {nextCursor, error} = useFeed();
+  const matches = useFeedMatches();
+  return (
+    <>
+      <HealthStrip />
+      <RefreshBanner error={matches && error} onRetry={feedPager.refresh} />
+      {banners}
+      <MatchList
+        matches={matches}
+        nextCursor={nextCursor}
+        error={error}
+        pager={feedPager}
+        heading={<Heading />}
+        empty={<NoMatches />}
+      />
+    </>
+  );
+};

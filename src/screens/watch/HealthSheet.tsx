@@ -7,7 +7,7 @@ import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {formatAgo} from '../../i18n/time';
 import {useClock} from '../../stores/clock';
-import {useIsOffline} from '../../stores/connection';
+import {useIsStatusCurrent} from '../../stores/marketplaces';
 import {space} from '../../theme';
 
 export function useLastChecked({lastCheckedAt}: MarketplaceStatus): string {
@@ -18,7 +18,7 @@ export function useLastChecked({lastCheckedAt}: MarketplaceStatus): string {
 const Report = ({marketplace}: {marketplace: MarketplaceStatus}) => {
   const {t} = useTranslation();
   const when = useLastChecked(marketplace);
-  const offline = useIsOffline();
+  const isCurrent = useIsStatusCurrent();
   const {id, name, delayed, delayReason} = marketplace;
   return (
     <View>
@@ -28,7 +28,7 @@ const Report = ({marketplace}: {marketplace: MarketplaceStatus}) => {
           {name}
         </Text>
         {delayed && <Tag tone="warning" icon="clock-alert-outline" label={t('item.delayed')} />}
-        {!delayed && !offline && <Tag tone="good" icon="check" label={t('health.onTime')} />}
+        {!delayed && isCurrent && <Tag tone="good" icon="check" label={t('health.onTime')} />}
       </View>
       <View style={styles.detail}>
         <Text variant="detail" color="textMuted">

@@ -7,8 +7,7 @@ import {MarketplaceDot} from '../../components/MarketplaceBadge';
 import {Text} from '../../components/Text';
 import {Toolbar} from '../../components/Toolbar';
 import {Touchable} from '../../components/Touchable';
-import {useIsOffline} from '../../stores/connection';
-import {useMarketplaces} from '../../stores/marketplaces';
+import {useIsStatusCurrent, useMarketplaces} from '../../stores/marketplaces';
 import {BAR_FONT_SCALE, radius, space, themedStyles, TOUCH_TARGET} from '../../theme';
 import {HealthSheet, useLastChecked} from './HealthSheet';
 
@@ -18,7 +17,7 @@ const Health = ({marketplace}: {marketplace: MarketplaceStatus}) => {
   const styles = useStyles();
   const {t} = useTranslation();
   const lastChecked = useLastChecked(marketplace);
-  const offline = useIsOffline();
+  const isCurrent = useIsStatusCurrent();
   const {id, name, delayed} = marketplace;
   return (
     <View style={[styles.cell, delayed && styles.delayed]}>
@@ -29,7 +28,7 @@ const Health = ({marketplace}: {marketplace: MarketplaceStatus}) => {
         </Text>
       </View>
       <View style={styles.line}>
-        {!delayed && !offline && <Icon name="check" size={12} color="good" />}
+        {!delayed && isCurrent && <Icon name="check" size={12} color="good" />}
         <Text
           {...LINE}
           bold={delayed}

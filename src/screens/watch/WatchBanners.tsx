@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Banner, OfflineBanner} from '../../components/Banner';
+import {Banner} from '../../components/Banner';
 import {showError} from '../../components/notices';
 import {useAccount} from '../../stores/account';
 import {askForNotifications, usePermission} from '../../stores/permission';
@@ -41,7 +41,6 @@ const AlertsOffBanner = () => {
 
 export const WatchBanners = () => (
   <>
-    <OfflineBanner />
     <AlertsOffBanner />
     <RefusalBanner />
   </>

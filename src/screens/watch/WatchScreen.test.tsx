@@ -1,11 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {AppState, RefreshControl} from 'react-native';
+import {RefreshControl} from 'react-native';
 import {Card} from '../../components/Card';
 import {refreshAll} from '../../sync/refreshAll';
 import {startBackend} from '../../test/backend';
 import {aCondition, aMatch, anItem, idOf, several} from '../../test/examples';
 import {startPhone} from '../../test/phone';
-import {renderApp, step} from '../../test/renderApp';
+import {pressText, renderApp, resumeFromBackground, step} from '../../test/renderApp';
 
 jest.mock('../../components/Card', () => {
   const actual = jest.requireActual('../../components/Card');
@@ -39,10 +39,16 @@ test('pulling the feed down refreshes it', async () => {
 
 test('coming back to the app refreshes it', async () => {
   backend.matches.unshift(aMatch(6));
-  await step(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-  );
+  await resumeFromBackground();
   expect(screen.getByText('Film camera no. 6')).toBeOnTheScreen();
+});
+
+test('an open item is read again on return from the marketplace', async () => {
+  await pressText('Film camera no. 5');
+  backend.matches[0] = aMatch(5, {item: anItem(5, {priceJpy: 9900})});
+  await resumeFromBackground();
+  expect(screen.getByText('¥9,900')).toBeOnTheScreen();
+  expect(screen.getByText('Price trend')).toBeOnTheScreen();
 });
 
 test('one change redraws one row of the feed', async () => {

@@ -2,7 +2,7 @@ export * from './actions';
 export {useEditQueue} from './editQueue';
 export {closeLimitPrompt, useLimitPrompt} from './limitPrompt';
 export {useServerCopy} from './serverCopy';
-export {refreshConditions} from './sync';
+export {refreshConditions, sendEdits} from './sync';
 export {
   findCondition,
   useActiveCount,

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
+import {showError} from '../../../components/notices';
 import {services} from '../../../services/registry';
 import {useAccount} from '../../../stores/account';
 import {askForNotifications, usePermission} from '../../../stores/permission';
@@ -16,7 +17,10 @@ export const DeliveryWarning = () => {
         rounded
         icon="bell-off-outline"
         message={t('notifications.blocked')}
-        action={{label: t('notifications.allow'), onPress: askForNotifications}}
+        action={{
+          label: t('notifications.allow'),
+          onPress: () => askForNotifications().catch(showError),
+        }}
       />
     );
   }
