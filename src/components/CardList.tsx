@@ -1,8 +1,10 @@
-import {useState, type PropsWithChildren, type Ref} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef, useState, type PropsWithChildren, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ActivityIndicator,
   FlatList,
+  Keyboard,
   RefreshControl,
   StyleSheet,
   View,
@@ -19,7 +21,7 @@ interface Props<Row> extends Omit<FlatListProps<Row>, 'onRefresh' | 'onEndReache
   onRefresh?(): Promise<unknown>;
   /** Given while there are further pages. */
   more?: {load(): void; hasFailed: boolean; needsTap?: boolean} | null;
-  ref?: Ref<FlatList<Row>>;
+  ref?: RefObject<FlatList<Row> | null>;
 }
 
 const Gap = () => <View style={styles.gap} />;
@@ -43,10 +45,13 @@ const More = ({load, hasFailed, needsTap}: NonNullable<Props<unknown>['more']>) 
 };
 
 /** A screen's list of cards, of any length. Only the rows near the window are drawn. */
-export const CardList = <Row extends {id: string}>({onRefresh, more, ...list}: Props<Row>) => {
+export const CardList = <Row extends {id: string}>({onRefresh, more, ref, ...list}: Props<Row>) => {
   const {colors} = useTheme();
   const paddingBottom = useSafeAreaInsets().bottom + space.lg;
   const [refreshing, setRefreshing] = useState(false);
+  const ownRef = useRef<FlatList<Row>>(null);
+  const listRef = ref ?? ownRef;
+  useScrollToTop(listRef);
 
   const refresh = async () => {
     setRefreshing(true);
@@ -56,6 +61,7 @@ export const CardList = <Row extends {id: string}>({onRefresh, more, ...list}: P
 
   return (
     <FlatList
+      ref={listRef}
       // With no row to take the focus, a keyboard could not scroll it.
       tabIndex={list.data?.length ? undefined : 0}
       ItemSeparatorComponent={Gap}
@@ -66,6 +72,7 @@ export const CardList = <Row extends {id: string}>({onRefresh, more, ...list}: P
       maxToRenderPerBatch={4}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       refreshControl={
         onRefresh && (
           <RefreshControl

@@ -53,9 +53,9 @@ export const Row = ({onPress, trailing, chevron, disabled, ...label}: RowProps) 
   );
 };
 
-export const SwitchRow = ({hint, icon, ...toggle}: LabelProps & ToggleProps) => (
+export const SwitchRow = ({icon, ...toggle}: LabelProps & ToggleProps) => (
   <Toggle {...toggle} style={styles.row}>
-    <RowLabel label={toggle.label} hint={hint} icon={icon} />
+    <RowLabel label={toggle.label} hint={toggle.hint} icon={icon} />
   </Toggle>
 );
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BAR_FONT_SCALE, space, themedStyles} from '../theme';
 import {IconButton} from './IconButton';
@@ -30,9 +30,12 @@ export const Screen = (props: Props) => {
   const navigation = useNavigation();
   const {top, bottom, left, right} = useSafeAreaInsets();
   const homeBar = isTab ? 0 : bottom;
+  const footerPadding = Math.max(homeBar, space.md);
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so it may cover the padding that is kept for it too.
+      keyboardVerticalOffset={footer ? space.md - footerPadding : 0}
       style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
       <View style={[styles.header, {paddingTop: top}]}>
         <View style={[styles.bar, isTab && styles.tabBar]}>
@@ -59,6 +62,7 @@ export const Screen = (props: Props) => {
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          onScrollBeginDrag={Keyboard.dismiss}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && {paddingBottom: homeBar + space.xl}]}>
           {children}
@@ -66,9 +70,7 @@ export const Screen = (props: Props) => {
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && (
-        <View style={[styles.footer, {paddingBottom: Math.max(homeBar, space.md)}]}>{footer}</View>
-      )}
+      {footer && <View style={[styles.footer, {paddingBottom: footerPadding}]}>{footer}</View>}
     </KeyboardAvoidingView>
   );
 };

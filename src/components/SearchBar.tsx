@@ -43,6 +43,7 @@ export const SearchBar = ({
         onBlur={() => setFocused(false)}
         enterKeyHint="search"
         autoCapitalize="none"
+        autoCorrect={false}
         maxFontSizeMultiplier={BAR_FONT_SCALE}
         style={[styles.input, styles.barInput]}
       />

@@ -1,11 +1,18 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
+import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radius, space, themedStyles} from '../theme';
 import {IconButton} from './IconButton';
 import {Overlay, type OverlayProps} from './Overlay';
 import {Text} from './Text';
+
+const SLIDE_IN = {
+  animationName: {from: {transform: [{translateY: 80}]}, to: {transform: [{translateY: 0}]}},
+  animationDuration: 220,
+  animationTimingFunction: 'ease-out',
+} as const;
 
 interface Props extends OverlayProps {
   /** Without padding, for rows that bring their own. */
@@ -18,9 +25,10 @@ export const Sheet = ({flush, footer, children, ...overlay}: Props) => {
   const styles = useStyles();
   const {t} = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + space.md;
+  const reducedMotion = useReducedMotion();
   return (
     <Overlay {...overlay} justifyContent="flex-end">
-      <View style={[styles.sheet, {paddingBottom}]}>
+      <Animated.View style={[styles.sheet, {paddingBottom}, !reducedMotion && SLIDE_IN]}>
         <View style={styles.header}>
           <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
             {overlay.title}
@@ -35,7 +43,7 @@ export const Sheet = ({flush, footer, children, ...overlay}: Props) => {
           {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
+      </Animated.View>
     </Overlay>
   );
 };

@@ -9,6 +9,7 @@ const SLIDE = {transitionProperty: 'transform', transitionDuration: 140} as cons
 
 export interface ToggleProps {
   label: string;
+  hint?: string;
   value: boolean;
   onChange(value: boolean): void;
   disabled?: boolean;
@@ -17,12 +18,13 @@ export interface ToggleProps {
 
 /** A switch with a full-size target, which includes its children. It moves only when `value` does. */
 export const Toggle = (props: PropsWithChildren<ToggleProps>) => {
-  const {label, value, onChange, disabled, style, children} = props;
+  const {label, hint, value, onChange, disabled, style, children} = props;
   const styles = useStyles();
   return (
     <Touchable
       role="switch"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

@@ -10,11 +10,12 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 import {TextButton, type Action} from './TextButton';
+import {useKeyboardOverlap} from './useKeyboardOverlap';
 
 const ICONS = {good: 'check-circle', error: 'alert-circle', info: 'information'} as const;
 
 /** Clears the tab bar, or a screen's footer. */
-const LIFT = 84;
+const BOTTOM_OFFSET = 84;
 
 interface Notice {
   message: string;
@@ -37,9 +38,8 @@ export function showError(error: unknown): void {
 const NoticeBar = ({message: {message, tone = 'good', action}}: {message: Notice}) => {
   const styles = useStyles();
   const {t} = useTranslation();
-  const marginBottom = useSafeAreaInsets().bottom + LIFT;
   return (
-    <View role="status" style={[styles.bar, {marginBottom}]}>
+    <View role="status" style={styles.bar}>
       <Icon name={ICONS[tone]} size={20} color="onInverse" />
       <Text variant="detail" color="onInverse" style={styles.message}>
         {message}
@@ -65,10 +65,11 @@ const NoticeBar = ({message: {message, tone = 'good', action}}: {message: Notice
   );
 };
 
-// Not animated: the library drops a notice that is shown while the last one is sliding away.
-export const NoticeHost = () => (
-  <FlashMessage position="bottom" animated={false} MessageComponent={NoticeBar} />
-);
+export const NoticeHost = () => {
+  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardOverlap()) + BOTTOM_OFFSET;
+  // Not animated: the library drops a notice that is shown while the last one is sliding away.
+  return <FlashMessage position={{bottom}} animated={false} MessageComponent={NoticeBar} />;
+};
 
 const useStyles = themedStyles(colors => ({
   bar: {

@@ -53,7 +53,12 @@ export const AppNavigator = () => {
         <Stack.Screen name="ConditionEditor" component={EditorScreen} />
         <Stack.Screen name="ItemDetail" component={ItemScreen} />
         <Stack.Screen name="Favourites" component={FavouritesScreen} />
-        <Stack.Screen name="PriceAnalysis" component={PriceAnalysisScreen} />
+        <Stack.Screen
+          name="PriceAnalysis"
+          component={PriceAnalysisScreen}
+          // From iOS 26 any rightward drag goes back by default, including one across the chart.
+          options={{fullScreenGestureEnabled: false}}
+        />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

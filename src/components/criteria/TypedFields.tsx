@@ -26,6 +26,8 @@ export const TypedField = ({name, ...props}: Props<TypedName>) => {
       error={error}
       invalid={!!error}
       autoCapitalize="none"
+      // Keywords are brand and model names: "Contax" corrected to "Contact" would never match.
+      autoCorrect={false}
       enterKeyHint="done"
       {...props}
     />

@@ -60,7 +60,12 @@ export const formSchema = z
   .pipe(conditionDraftSchema);
 
 export const useConditionForm = (start?: Partial<ConditionDraft>) =>
-  useForm({resolver: zodResolver(formSchema), defaultValues: toFormValues(start)});
+  useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: toFormValues(start),
+    // The keyboard would open over the error, which is below its field.
+    shouldFocusError: false,
+  });
 
 export const wordProblem = (problem?: string): string | undefined =>
   problem && describeProblem(problem, currentLanguage());

@@ -1,6 +1,8 @@
 import type {Item} from '@hayamimi/core';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {create} from 'zustand';
+import {navigationRef} from '../../navigation/navigationRef';
 import {openItemPage} from '../../services/openItemPage';
 import {Row} from '../Row';
 import {Sheet} from '../Sheet';
@@ -38,6 +40,8 @@ const Actions = ({item}: {item: Item}) => {
 /** What a long press on an item offers. One sheet serves every list. */
 export const ItemMenu = () => {
   const {item, visible} = useItemMenu();
+  // It belongs to no screen, so it gets no blur event when a notification opens one.
+  useEffect(() => navigationRef.addListener('state', close), []);
   return (
     item && (
       <Sheet flush visible={visible} title={item.title} onClose={close}>

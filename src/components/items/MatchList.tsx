@@ -1,5 +1,4 @@
 import type {Match} from '@hayamimi/core';
-import {useScrollToTop} from '@react-navigation/native';
 import {useCallback, useMemo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type FlatList} from 'react-native';
@@ -28,7 +27,6 @@ export const MatchList = ({matches, nextCursor, error, pager, empty, heading, sc
   const styles = useStyles();
   const {t} = useTranslation();
   const list = useRef<FlatList<Match>>(null);
-  useScrollToTop(list);
 
   const [topId, setTopId] = useState<string>();
   const heldCount = Math.max(0, (topId && matches?.findIndex(({id}) => id === topId)) || 0);

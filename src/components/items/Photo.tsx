@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {
   Image,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {useIsOffline} from '../../stores/connection';
 import {themedStyles} from '../../theme';
 import {Icon} from '../Icon';
 
@@ -19,12 +20,23 @@ interface Props extends Pick<ImageProps, 'resizeMode'> {
 export const Photo = ({url, style, resizeMode}: Props) => {
   const styles = useStyles();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const offline = useIsOffline();
+
+  // A photo that failed while offline is requested again on reconnect.
+  useEffect(() => {
+    if (!offline) {
+      setFailedUrl(null);
+    }
+  }, [offline]);
+
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {url && url !== failedUrl ? (
         <Image
           source={{uri: url}}
           resizeMode={resizeMode}
+          // Android otherwise decodes a remote photo at full size, even for a thumbnail.
+          resizeMethod="resize"
           onError={() => setFailedUrl(url)}
           accessibilityIgnoresInvertColors
           style={StyleSheet.absoluteFill}

@@ -1,7 +1,8 @@
 import type {ConditionDraft} from '@hayamimi/core';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {FormProvider, type FieldErrors} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, Keyboard, type ScrollView} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {
@@ -12,7 +13,6 @@ import {
 import {ChoiceFields} from '../../components/criteria/ChoiceFields';
 import {PriceRangeFields, TypedField} from '../../components/criteria/TypedFields';
 import {IconButton} from '../../components/IconButton';
-import {showNotice} from '../../components/notices';
 import {Screen} from '../../components/Screen';
 import {useLeaveGuard} from '../../components/useLeaveGuard';
 import {openWatch} from '../../navigation/navigationRef';
@@ -23,13 +23,7 @@ import {DuplicateWarning} from './DuplicateWarning';
 import {deleteAndTell, saveAndTell} from './outcomes';
 import {Preview} from './Preview';
 
-/** A text field with an error takes the focus. The chips cannot, and may be out of sight. */
-function pointOutChips({marketplaces}: FieldErrors<FormValues>) {
-  const problem = wordProblem(marketplaces?.message);
-  if (problem) {
-    showNotice(problem, {tone: 'error'});
-  }
-}
+const TOP_FIELDS = ['keyword', 'excludeWords', 'priceMin', 'priceMax'] as const;
 
 export const EditorScreen = ({route, navigation}: ScreenProps<'ConditionEditor'>) => {
   const {t} = useTranslation();
@@ -37,12 +31,29 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'ConditionEditor'>
   const [opened] = useState(() => findCondition(id));
   const form = useConditionForm(opened ?? route.params?.prefill);
   const {finish, discardDialog} = useLeaveGuard(form.formState.isDirty);
+  const scrollRef = useRef<ScrollView>(null);
 
   const save = (draft: ConditionDraft) =>
     finish(() => {
       saveAndTell(id, draft, opened);
       return opened ? navigation.goBack() : openWatch('conditions');
     });
+
+  // Focusing a field is not enough: on a phone it may have the focus already, and be off screen.
+  const scrollToError = (errors: FieldErrors<FormValues>) => {
+    if (TOP_FIELDS.some(name => errors[name])) {
+      scrollRef.current?.scrollTo({y: 0});
+    } else {
+      scrollRef.current?.scrollToEnd();
+    }
+    const messages = Object.values(errors).map(error => wordProblem(error.message));
+    AccessibilityInfo.announceForAccessibility(messages.join(' '));
+  };
+
+  const submitForm = () => {
+    Keyboard.dismiss();
+    return form.handleSubmit(save, scrollToError)();
+  };
 
   const remove = () =>
     finish(() => {
@@ -54,6 +65,7 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'ConditionEditor'>
     <FormProvider {...form}>
       <Screen
         scroll
+        scrollRef={scrollRef}
         title={t(opened ? 'editor.editTitle' : 'editor.createTitle')}
         actions={
           opened && (
@@ -65,9 +77,7 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'ConditionEditor'>
             />
           )
         }
-        footer={
-          <Button label={t('common.save')} onPress={form.handleSubmit(save, pointOutChips)} />
-        }>
+        footer={<Button label={t('common.save')} onPress={submitForm} />}>
         <Card>
           <TypedField
             name="keyword"

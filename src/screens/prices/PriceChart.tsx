@@ -44,7 +44,8 @@ export const PriceChart = ({analysis}: {analysis: PriceAnalysis}) => {
         <PriceAxis ticks={layout.ticks} />
         <View
           accessible
-          role="slider"
+          // `role="slider"` sets no trait on iOS, so VoiceOver could not change the week.
+          accessibilityRole="adjustable"
           aria-label={t('prices.chart')}
           aria-valuenow={selected}
           aria-valuetext={[caption, ...spokenPrices].join(', ')}

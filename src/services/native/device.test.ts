@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import {getApps} from '@react-native-firebase/app';
 import {getCrashlytics, recordError, setUserId} from '@react-native-firebase/crashlytics';
+import {AppState} from 'react-native';
 import {getGenericPassword, resetGenericPassword, setGenericPassword} from 'react-native-keychain';
 import {createConnectivity} from './connectivity';
 import {createCrashReporter} from './crashReporter';
@@ -9,6 +10,7 @@ import {tokenStorage} from './tokenStorage';
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 jest.mock('@react-native-firebase/app', () => ({getApps: jest.fn()}));
 jest.mock('@react-native-firebase/crashlytics', () => ({
@@ -56,17 +58,36 @@ describe('the keychain', () => {
   });
 });
 
-test('connectivity probes our backend, and counts an unknown state as online', () => {
+describe('connectivity', () => {
   const listener = jest.fn();
-  createConnectivity('https://api.example').subscribe(listener);
-  expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe('https://api.example/healthz');
+  const emitState = state => NetInfo.addEventListener.mock.lastCall[0](state);
 
-  const report = NetInfo.addEventListener.mock.lastCall[0];
-  report({isConnected: null, isInternetReachable: null});
-  report({isConnected: true, isInternetReachable: null});
-  report({isConnected: true, isInternetReachable: false});
-  report({isConnected: false, isInternetReachable: null});
-  expect(listener.mock.calls.flat()).toEqual([true, true, false, false]);
+  beforeEach(() => void createConnectivity('https://api.example').subscribe(listener));
+
+  test('probes our backend', () => {
+    expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe('https://api.example/healthz');
+  });
+
+  test.each([
+    [{isConnected: null, isInternetReachable: null}, true],
+    [{isConnected: true, isInternetReachable: null}, true],
+    [{isConnected: true, isInternetReachable: false}, false],
+    [{isConnected: false, isInternetReachable: null}, false],
+  ])('reports %j as online: %s', (state, expected) => {
+    emitState(state);
+    expect(listener).toHaveBeenCalledWith(expected);
+  });
+
+  test('ignores a change of signal strength', () => {
+    emitState({isConnected: true, details: {strength: 90}});
+    emitState({isConnected: true, details: {strength: 40}});
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('is checked again when the app returns to the foreground', () => {
+    AppState.addEventListener.mock.lastCall[1]('active');
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('crash reports', () => {

@@ -1,5 +1,6 @@
 import notifee, {AndroidImportance, AuthorizationStatus, EventType} from '@notifee/react-native';
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
+import axios from 'axios';
 import {Linking, Platform} from 'react-native';
 import {createNotifier} from './notifier';
 
@@ -58,10 +59,17 @@ describe('showing', () => {
 
   test('leaves it alone on iOS, and attaches the photo', async () => {
     const url = 'https://a.example/1.jpg';
+    jest.spyOn(axios, 'head').mockResolvedValueOnce({status: 200});
     expect(await shownOn('ios', {...sellersText, imageUrl: url})).toMatchObject({
       ...sellersText,
       ios: {attachments: [{url}]},
     });
+  });
+
+  test('omits the photo when its host times out', async () => {
+    jest.spyOn(axios, 'head').mockRejectedValueOnce(new Error('timeout of 2000ms exceeded'));
+    const {title, ios} = await shownOn('ios', {imageUrl: 'https://a.example/1.jpg'});
+    expect([title, ios.attachments]).toEqual(['¥980', undefined]);
   });
 
   test.each([

@@ -1,3 +1,4 @@
+import {SECOND} from '@hayamimi/core';
 import notifee, {
   AndroidImportance,
   AuthorizationStatus,
@@ -5,6 +6,7 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
+import axios from 'axios';
 import {Linking, Platform} from 'react-native';
 import {i18n} from '../../i18n';
 import type {CrashReporter, KeyValueStorage, NotificationPermission, Notifier} from '../types';
@@ -13,6 +15,17 @@ import {createPressQueue} from './pressQueue';
 
 const ASKED_KEY = 'notificationPermissionAsked';
 const ANDROID_13 = 33;
+const IMAGE_PROBE_TIMEOUT_MS = 2 * SECOND;
+
+/**
+ * Notifee downloads the image before it shows anything, with a timeout of 60 s on iOS. That is
+ * longer than a background push may run, so a stalled image host would lose the alert.
+ */
+const isImageHostResponsive = (imageUrl: string): Promise<boolean> =>
+  axios.head(imageUrl, {timeout: IMAGE_PROBE_TIMEOUT_MS, validateStatus: () => true}).then(
+    () => true,
+    () => false,
+  );
 
 /** A channel's importance is fixed once it exists, so quiet hours have their own. */
 const createChannels = () =>
@@ -74,7 +87,11 @@ export function createNotifier(storage: KeyValueStorage, crashReporter: CrashRep
       Platform.OS === 'ios' ? Linking.openSettings() : notifee.openNotificationSettings(),
     async show(notification) {
       await createChannels();
-      await notifee.displayNotification(toNotifee(notification));
+      const {imageUrl} = notification;
+      const hasImage = imageUrl !== null && (await isImageHostResponsive(imageUrl));
+      await notifee.displayNotification(
+        toNotifee(hasImage ? notification : {...notification, imageUrl: null}),
+      );
     },
     onPress: presses.listen,
   };
