@@ -23,7 +23,10 @@ import type {Simulator} from '../simulator/simulator';
 const MATCHES_A_MARKETPLACE = 2;
 const TIME_LIMIT_MS = 3 * SECOND;
 
-const HUNTS = [
+/** Oldest first. The app lists the newest on top. */
+const SAMPLE_DRAFTS = [
+  {keyword: 'Yチェア', priceMax: 50_000, active: false},
+  {keyword: 'スノーピーク テント', priceMax: 24_000, active: false},
   {
     keyword: 'ニコン F3',
     excludeWords: ['ジャンク', '部品取り'],
@@ -43,8 +46,6 @@ const HUNTS = [
   {keyword: 'RX-78', priceMax: 5000, category: 'toys'},
   {keyword: 'HHKB', priceMin: 10_000, priceMax: 25_000},
   {keyword: 'Fender', excludeWords: ['ジャンク', 'junk'], marketplaces: ['A', 'D']},
-  {keyword: 'Yチェア', priceMax: 50_000, active: false},
-  {keyword: 'スノーピーク テント', priceMax: 24_000, active: false},
 ];
 
 /** A Pro account that looks as if it had been watching for a day. */
@@ -52,10 +53,10 @@ export async function createSampleAccount(context: Context, simulator: Simulator
   const session = await createAccount(context);
   const {accountId} = session;
   await grantPlan(context, accountId, 'yearly');
-  const save = HUNTS.map(hunt => ({
+  const save = SAMPLE_DRAFTS.map(fields => ({
     id: randomUUID(),
     version: 0,
-    draft: conditionDraftSchema.parse({marketplaces: MARKETPLACE_IDS, ...hunt}),
+    draft: conditionDraftSchema.parse({marketplaces: MARKETPLACE_IDS, ...fields}),
   }));
   const saved = await changeConditions(context, accountId, () => ({save, remove: []}));
   const conditions = saved.filter(({active}) => active);

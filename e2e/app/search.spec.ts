@@ -74,3 +74,16 @@ test('a failed marketplace shows "delayed", and never reads as no items', async 
   await expect(text(phone, 'The search is incomplete')).toBeVisible();
   await expect(text(phone, 'No items match.')).toBeHidden();
 });
+
+test('"Clear filters" repeats the search without them', async ({createAccount, openPhone}) => {
+  const phone = await openPhone({account: await createAccount()});
+  await openTab(phone, 'Search');
+  await search(phone, 'goban');
+  await button(phone, 'Filters').click();
+  await field(phone, 'Max price').fill('5000');
+  await button(phone, 'Apply').click();
+  await expect(itemCards(phone)).toHaveCount(1);
+
+  await button(phone, 'Clear filters').click();
+  await expect(itemCards(phone)).toHaveCount(3);
+});

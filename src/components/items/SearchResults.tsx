@@ -1,4 +1,5 @@
 import {SEARCH_SORTS, type Item, type SearchSort} from '@hayamimi/core';
+import {hashKey} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -68,6 +69,8 @@ export const SearchResults = ({
 
   return (
     <CardList
+      // A new search starts at the top, not at the scroll offset of the last one.
+      key={hashKey([criteria, sort])}
       testID="results"
       data={items}
       renderItem={renderRow}
@@ -76,24 +79,20 @@ export const SearchResults = ({
       more={more}
       ListHeaderComponent={
         <View style={styles.header}>
-          <ChipGroup label={t('search.sort')}>
-            {SEARCH_SORTS.map(each => (
-              <Chip
-                key={each}
-                role="radio"
-                label={t(`search.${each}`)}
-                selected={each === sort}
-                onPress={() => setSort(each)}
-              />
-            ))}
-          </ChipGroup>
-          {asked.some(({delayed}) => delayed) && (
-            <View style={styles.badges}>
-              {asked.map(
-                ({id, delayed}) => delayed && <MarketplaceBadge key={id} id={id} delayed />,
-              )}
-            </View>
-          )}
+          <View style={styles.controls}>
+            <ChipGroup label={t('search.sort')}>
+              {SEARCH_SORTS.map(each => (
+                <Chip
+                  key={each}
+                  role="radio"
+                  label={t(`search.${each}`)}
+                  selected={each === sort}
+                  onPress={() => setSort(each)}
+                />
+              ))}
+            </ChipGroup>
+            {asked.map(({id, delayed}) => delayed && <MarketplaceBadge key={id} id={id} delayed />)}
+          </View>
           <SkippedBanner ids={skipped} onRetry={restart} />
         </View>
       }
@@ -103,5 +102,5 @@ export const SearchResults = ({
 
 const styles = StyleSheet.create({
   header: {marginTop: -space.xs, marginBottom: space.sm, gap: space.sm},
-  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  controls: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm},
 });

@@ -15,6 +15,7 @@ export const criteria = defineStrings({
     itemConditionHint: 'Choose none to accept any.',
     marketplaces: 'Marketplaces',
     allMarketplaces: 'All marketplaces',
+    clearFilters: 'Clear filters',
   },
   ja: {
     priceMin: '下限価格',
@@ -30,5 +31,6 @@ export const criteria = defineStrings({
     itemConditionHint: '選ばない場合はすべてが対象です。',
     marketplaces: 'マーケット',
     allMarketplaces: '全マーケット',
+    clearFilters: '絞り込みを解除',
   },
 });

@@ -51,7 +51,7 @@ export const editor = defineStrings({
     excludeExample: '例：ジャンク、箱のみ',
     duplicate: '同じ内容の条件「{{keyword}}」がすでにあります。',
     endAlert: 'オークション終了前通知',
-    endAlertHint: '終了10分前に予算内ならお知らせ',
+    endAlertHint: '予算内なら終了10分前に通知',
     auctionMax: 'オークションの上限価格',
     auctionMaxHint: '空欄の場合は上の価格帯を使います。',
     active: '有効',

@@ -4,7 +4,6 @@ export const prices = defineStrings({
   en: {
     title: 'Price analysis',
     keyword: 'Keyword to analyse',
-    clearFilters: 'Clear filters',
     going: 'Going price',
     sample: '{{count}} sales in 12 weeks',
     chart: 'Prices by week',
@@ -27,7 +26,6 @@ export const prices = defineStrings({
   ja: {
     title: '価格分析',
     keyword: '分析するキーワード',
-    clearFilters: '絞り込みを解除',
     going: '相場',
     sample: '12週間の取引{{count}}件',
     chart: '週ごとの価格',

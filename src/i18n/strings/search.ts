@@ -15,14 +15,13 @@ export const search = defineStrings({
     recent: 'Recent searches',
     clearRecent: 'Clear all',
     none: 'No items match.',
-    noneHint:
-      'Try fewer words or wider filters, or save it as a condition and hear when one is listed.',
+    noneHint: 'Try fewer words or filters, or save it as a condition to hear when one is listed.',
     noneYet: 'Nothing among the first listings',
     incomplete: 'The search is incomplete',
     incompleteHint: 'Nothing has turned up so far, but not every marketplace answered.',
     skipped_one: '{{names}} didn’t answer, so its items are missing.',
     skipped_other: '{{names}} didn’t answer, so their items are missing.',
-    offlineHint: 'Search needs a connection. It comes back by itself when you do.',
+    offlineHint: 'Search needs a connection. It resumes as soon as you’re back online.',
   },
   ja: {
     label: '全マーケットを検索',

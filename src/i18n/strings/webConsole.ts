@@ -48,7 +48,7 @@ export const webConsole = defineStrings({
     mail: {
       name: 'メール',
       label: 'メールアドレス',
-      invalid: 'name@example.com の形式で入力してください。',
+      invalid: '正しいメールアドレスを入力してください。',
     },
     sms: {
       name: 'SMS',

@@ -1,14 +1,12 @@
 import {keywordSchema, MARKETPLACE_IDS} from '@hayamimi/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {wordProblem} from '../../components/criteria/conditionForm';
 import {describeFilters} from '../../components/criteria/describeCriteria';
+import {FilterSummary} from '../../components/criteria/FilterSummary';
 import {FieldError} from '../../components/Field';
-import {Icon} from '../../components/Icon';
 import {SearchBar} from '../../components/SearchBar';
-import {Text} from '../../components/Text';
-import {TextButton} from '../../components/TextButton';
 import {Toolbar} from '../../components/Toolbar';
 import type {PriceScope} from '../../navigation/routes';
 import {space} from '../../theme';
@@ -39,21 +37,11 @@ export const KeywordBar = ({scope, onChange}: Props) => {
     <Toolbar style={styles.bar}>
       <SearchBar label={t('prices.keyword')} value={typed} onChange={setTyped} onSubmit={submit} />
       {!!problem && <FieldError>{wordProblem(problem)}</FieldError>}
-      {filters.length > 0 && (
-        <View style={styles.filters}>
-          <Icon name="filter-variant" size={18} />
-          <Text variant="detail" color="textMuted" numberOfLines={2} style={styles.phrases}>
-            {filters.join(' · ')}
-          </Text>
-          <TextButton label={t('prices.clearFilters')} onPress={() => onChange(NO_FILTERS)} />
-        </View>
-      )}
+      <FilterSummary phrases={filters} onClear={() => onChange(NO_FILTERS)} />
     </Toolbar>
   );
 };
 
 const styles = StyleSheet.create({
   bar: {gap: space.xs},
-  filters: {flexDirection: 'row', alignItems: 'center', gap: space.sm, marginVertical: -space.xs},
-  phrases: {flex: 1},
 });

@@ -3,17 +3,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {describeFilters} from '../../components/criteria/describeCriteria';
+import {FilterSummary} from '../../components/criteria/FilterSummary';
 import {FieldError} from '../../components/Field';
 import {IconButton} from '../../components/IconButton';
 import {SearchOffline, SearchResults} from '../../components/items/SearchResults';
 import {Screen} from '../../components/Screen';
 import {SearchBar} from '../../components/SearchBar';
-import {Text} from '../../components/Text';
 import {Toolbar} from '../../components/Toolbar';
 import {useIsOffline} from '../../stores/connection';
 import {FilterSheet} from './FilterSheet';
 import {RecentSearches} from './RecentSearches';
-import {useSearchInput} from './useSearchInput';
+import {NO_FILTERS, useSearchInput} from './useSearchInput';
 
 export const SearchScreen = () => {
   const {t} = useTranslation();
@@ -21,7 +21,8 @@ export const SearchScreen = () => {
   const offline = useIsOffline();
   const {typed, problem, filters, criteria, type, submit, applyFilters} = useSearchInput();
   const [filtering, setFiltering] = useState(false);
-  const summary = describeFilters(filters).join(' · ');
+  const filterPhrases = describeFilters(filters);
+  const isFiltered = filterPhrases.length > 0;
   const idle = offline ? <SearchOffline /> : <RecentSearches onChoose={submit} />;
 
   return (
@@ -40,22 +41,17 @@ export const SearchScreen = () => {
         <IconButton
           icon="tune-variant"
           label={t('search.filters')}
-          color={summary ? 'onPrimary' : 'text'}
-          ground={summary ? 'primary' : 'fill'}
+          color={isFiltered ? 'onPrimary' : 'text'}
+          ground={isFiltered ? 'primary' : 'fill'}
           disabled={offline}
           onPress={() => setFiltering(true)}
         />
       }
       banner={
-        !!(problem || summary) && (
+        (!!problem || isFiltered) && (
           <Toolbar>
-            {problem ? (
-              <FieldError>{problem}</FieldError>
-            ) : (
-              <Text variant="detail" color="accentText" numberOfLines={2}>
-                {summary}
-              </Text>
-            )}
+            {!!problem && <FieldError>{problem}</FieldError>}
+            <FilterSummary phrases={filterPhrases} onClear={() => applyFilters(NO_FILTERS)} />
           </Toolbar>
         )
       }

@@ -4,11 +4,13 @@ import {BLANK_DRAFT, wordProblem} from '../../components/criteria/conditionForm'
 import {restartSearch, type SearchCriteria} from '../../components/items/useSearch';
 import {rememberSearch} from '../../stores/recentSearches';
 
+export const NO_FILTERS = criteriaOf(BLANK_DRAFT);
+
 /** What is typed and chosen, and the search that was last asked for. */
 export function useSearchInput() {
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
-  const [filters, setFilters] = useState(criteriaOf(BLANK_DRAFT));
+  const [filters, setFilters] = useState(NO_FILTERS);
   const [criteria, setCriteria] = useState<SearchCriteria | null>(null);
 
   const submit = (text: string, chosen = filters) => {
