@@ -1,6 +1,6 @@
 import {join} from 'node:path';
 import {test} from '../support/test';
-import {expectAccessible, untilStill} from './inspect';
+import {expectAccessible, waitUntilStable} from './inspect';
 import * as tours from './tours';
 
 const FOLDER = join(import.meta.dirname, '../../screenshots');
@@ -31,7 +31,7 @@ for (const options of phones) {
         openPhone: own => openPhone({...options, ...own, deviceScaleFactor: 2}),
         async look(phone, name) {
           const file = `${tourName}-${String(++count).padStart(2, '0')}-${name}.png`;
-          await untilStill(phone);
+          await waitUntilStable(phone);
           await phone.screenshot({
             path: join(FOLDER, variant, file),
             style: '.banners {display: none}',

@@ -62,6 +62,18 @@ export async function startGuide({language, openPhone, look}: TourSetting, optio
     tab: (key: ParseKeys) => openTab(phone, t(key)),
     type: (key: ParseKeys, typed: string) => field(phone, t(key)).fill(typed),
 
+    /** Restarts the app without these keys of its device storage. */
+    async restartWithout(...storageKeys: string[]) {
+      const script = await phone.addInitScript(
+        keys => keys.forEach(key => localStorage.removeItem(key)),
+        storageKeys,
+      );
+      await phone.reload();
+      await script.dispose();
+    },
+
+    failRequests: (path: RegExp) => phone.route(path, route => route.fulfill(SERVER_FAULT)),
+
     async stopAtEnd(name: string) {
       await phone.evaluate(() => {
         for (const each of document.querySelectorAll('div')) {

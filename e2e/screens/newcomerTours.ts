@@ -63,8 +63,9 @@ export const searching: Tour = async setting => {
   await press('common.clear');
   await stop('recent', 'search.recent');
 
+  await press('criteria.clearFilters');
   await setting.dev.setFault('B', 'down');
-  await find('Canon');
+  await find('Leica');
   await stop('delayed', 'item.delayed');
   await tab('common.tabs.Watch');
   await phone.getByTestId('health').getByText(t('item.delayed')).click();

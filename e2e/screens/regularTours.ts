@@ -16,7 +16,7 @@ const KEYWORDS = [
 export const watching: Tour = async setting => {
   const {account, matches} = await openSampleAccount(setting);
   const storage = withFavourites(matches.slice(1, 8).map(match => match.item));
-  const {press, tab, stop, stopAtEnd, stopLoadingAndFailed, phone} = await startGuide(setting, {
+  const {press, tab, stop, stopAtEnd, phone} = await startGuide(setting, {
     account,
     storage,
   });
@@ -52,18 +52,15 @@ export const trouble: Tour = async setting => {
       auctionEndAlert: true,
     });
   }
-  const {press, tab, stop, stopLoadingAndFailed, phone} = await startGuide(setting, {account});
-
-  const restartWithNoCache = async () => {
-    await phone.addInitScript(() =>
-      ['feed', 'conditions'].forEach(key => localStorage.removeItem(key)),
-    );
-    await phone.reload();
-  };
-  await stopLoadingAndFailed('conditions', /v1\/conditions/, () =>
-    restartWithNoCache().then(() => tab('watch.conditions')),
+  const {press, tab, stop, stopLoadingAndFailed, restartWithout, phone} = await startGuide(
+    setting,
+    {account},
   );
-  await stopLoadingAndFailed('feed', /v1\/matches/, restartWithNoCache);
+
+  await stopLoadingAndFailed('conditions', /v1\/conditions/, () =>
+    restartWithout('conditions').then(() => tab('watch.conditions')),
+  );
+  await stopLoadingAndFailed('feed', /v1\/matches/, () => restartWithout('feed'));
   await stopLoadingAndFailed('item', /v1\/(items|matches)/, async () => {
     await dev.listExample({
       keyword: 'Leica M6',

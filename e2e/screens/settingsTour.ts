@@ -32,6 +32,11 @@ export const settings: Tour = async setting => {
     await press('common.back');
   }
 
+  await press('settings.upgrade');
+  await setting.dev.setPlan(account.accountId, 'yearly');
+  await stop('pro-welcome', 'paywall.welcome');
+  await press('common.done');
+
   await pressRow('account.delete.title');
   await stop('delete-account', 'account.delete.headline');
   await press('account.delete.ask');
