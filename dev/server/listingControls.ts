@@ -47,6 +47,10 @@ export function listingControls(
   app.post('/listings', {bodyLimit: MAX_BODY_BYTES}, async request => {
     const listings = z.array(listingSchema).parse(request.body);
     for (const {marketplace: id, imageUrl, ...change} of listings) {
+      // An auction that was won sold at its end time, not when it was posted here.
+      if (change.status === 'sold' && change.endsAt && change.endsAt <= clock.now()) {
+        change.soldAt ??= change.endsAt;
+      }
       const lot = markets[id].list(change);
       if (imageUrl || lot.photos.length === 0) {
         lot.photos = imageUrl ? [imageUrl] : photosOf(productLike(lot.title), 0);
