@@ -1,7 +1,7 @@
 import {LocalStore} from '../server/localStore';
-import {testPurchaseCheck} from './purchaseCheck';
+import {describePurchaseCheck} from './purchaseCheck';
 
-testPurchaseCheck(async () => {
+describePurchaseCheck('The local store', async () => {
   let now = Date.now();
   const store = new LocalStore({now: () => now});
   return {

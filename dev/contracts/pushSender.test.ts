@@ -1,9 +1,9 @@
 import {systemClock} from '@hayamimi/server/runtime/clock';
 import {randomUUID} from 'node:crypto';
 import {LocalPushGateway} from '../server/localPushGateway';
-import {testPushSender} from './pushSender';
+import {describePushSender} from './pushSender';
 
-testPushSender(async () => {
+describePushSender('The local gateway', async () => {
   const gateway = new LocalPushGateway(systemClock);
   return {
     sender: gateway,
@@ -12,7 +12,7 @@ testPushSender(async () => {
       gateway.devices.on(`token ${phone.token}`, payload => phone.received.push(payload));
       return phone;
     },
-    async deadToken() {
+    async createDeadToken() {
       gateway.deadTokens.add('uninstalled');
       return 'uninstalled';
     },
