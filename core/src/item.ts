@@ -38,8 +38,6 @@ export const itemSchema = z.object({
   seenAt: isoTimeSchema,
 });
 export type Item = z.infer<typeof itemSchema>;
-export type ItemFormat = Item['format'];
-export type ItemStatus = Item['status'];
 
 /** Whole percent below the going price. An auction's price is not final, so it has none. */
 export function percentBelowGoingPrice(

@@ -14,7 +14,7 @@ const audible = {
   quiet: z.boolean(),
 };
 
-export const noticeSchema = z.discriminatedUnion('topic', [
+const noticeSchema = z.discriminatedUnion('topic', [
   z.object({topic: z.literal('test')}),
   z.object({topic: z.literal('pro_lapsed'), pausedCount: z.int()}),
 ]);

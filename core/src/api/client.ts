@@ -2,7 +2,7 @@ import type {Endpoint, ReplyOf, RequestOf} from './endpoint';
 import {ApiError, errorReplySchema, UnreachableError} from './errors';
 
 /** The part of an axios instance that the client needs. Its owner sets address and credentials. */
-export interface HttpClient {
+interface HttpClient {
   request(config: {
     method: Endpoint['method'];
     url: string;

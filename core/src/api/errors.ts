@@ -32,7 +32,7 @@ const errorDetailsSchema = z.object({
   /** With `rate_limited`. */
   retryAfterSeconds: z.int().optional(),
 });
-export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
+type ErrorDetails = z.infer<typeof errorDetailsSchema>;
 
 export const errorReplySchema = z.object({
   error: errorDetailsSchema.extend({

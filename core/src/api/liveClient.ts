@@ -10,7 +10,7 @@ import {
 const FIRST_RETRY_MS = SECOND / 2;
 const LONGEST_RETRY_MS = 20 * SECOND;
 
-export interface LiveSocketOptions {
+interface LiveSocketOptions {
   /** The API's address, as `https://host`. */
   apiUrl: string;
   token?: string;

@@ -3,7 +3,7 @@ import {marketplaceIdSchema} from '../catalog';
 import {isoTimeSchema} from '../time';
 import {endpoint} from './endpoint';
 
-export const delayReasonSchema = z.enum([
+const delayReasonSchema = z.enum([
   /** No answer, a server error, or too slow. */
   'unreachable',
   'rate_limited',

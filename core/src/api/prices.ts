@@ -4,7 +4,7 @@ import {isoTimeSchema} from '../time';
 import {endpoint} from './endpoint';
 import {criteriaQueryFields} from './search';
 
-export const priceStatSchema = z.object({
+const priceStatSchema = z.object({
   keyword: z.string(),
   /** A Monday in Japan. */
   weekStart: z.iso.date(),
@@ -15,7 +15,7 @@ export const priceStatSchema = z.object({
 });
 export type PriceStat = z.infer<typeof priceStatSchema>;
 
-export const priceAnalysisSchema = z.object({
+const priceAnalysisSchema = z.object({
   /** All 12 weeks, oldest first. One that is not in `weeks` is a gap. */
   weekStarts: z.array(z.iso.date()),
   /** Weeks with sales, oldest first. Empty when there is not enough data. */

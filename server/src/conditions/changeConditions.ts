@@ -21,7 +21,7 @@ import {countConditions, listConditions, type ConditionRow} from './queries';
 
 type Save = ConditionBatch['save'][number] & {stored: ConditionRow | undefined};
 
-export interface ChangeOptions {
+interface ChangeOptions {
   /** Tells a closed app to refresh: `now` for an import, `later` to cover a run of edits. */
   silentPush?: SilentPushTiming;
 }

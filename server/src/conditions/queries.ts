@@ -28,6 +28,13 @@ export async function listConditions(
         .limit(1)
         .as('lastMatchAt'),
     )
+    .select(eb =>
+      eb
+        .selectFrom('prunedMatches')
+        .select('scheduledFor')
+        .whereRef('prunedMatches.conditionId', '=', 'conditions.id')
+        .as('lastPrunedMatchAt'),
+    )
     .where('accountId', '=', accountId)
     .$call(query => (ids ? query.where(isAnyOf('id', ids)) : query))
     .orderBy('position')
@@ -36,7 +43,7 @@ export async function listConditions(
     id: row.id,
     accountId,
     ...draftOf(row),
-    lastMatchAt: toIso(row.lastMatchAt),
+    lastMatchAt: toIso(row.lastMatchAt ?? row.lastPrunedMatchAt),
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
     version: row.version,

@@ -19,7 +19,7 @@ import {securityHeaders} from './securityHeaders';
 const MAX_BODY_BYTES = 64 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
 
-export interface AppOptions {
+interface AppOptions {
   /** The built web console. */
   consoleDirectory?: string;
   isReady(): boolean;

@@ -8,7 +8,7 @@ export const ISSUERS: Record<Provider, [string, ...string[]]> = {
   google: ['https://accounts.google.com', 'accounts.google.com'],
 };
 
-export interface IdentityProvider {
+interface IdentityProvider {
   /** The client ids that a token may be made out to. */
   audiences: string[];
   webClientId: string | null;

@@ -4,7 +4,7 @@ import {refreshItems} from '../items/refreshItems';
 import type {Errand} from '../marketplaces/marketplace';
 import type {Listing} from '../marketplaces/source';
 
-export interface Judged {
+interface Judged {
   listing: Listing;
   verdict: Verdict;
   /** It lacks a value that is filtered on, and its page could not be read in time. */

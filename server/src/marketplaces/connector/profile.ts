@@ -172,7 +172,6 @@ export const profileSchema = z
   });
 
 export type Profile = z.output<typeof profileSchema>;
-export type ProfileFile = z.input<typeof profileSchema>;
 export type RequestTemplate = z.output<typeof request>;
 export type ListReply = Profile['listReply'];
 export type Fields = ListReply['fields'];

@@ -8,7 +8,7 @@ const MAX_TITLE_LENGTH = 500;
 const MAX_URL_LENGTH = 1000;
 const MAX_PHOTOS = 20;
 
-export interface RowContext {
+interface RowContext {
   profile: Profile;
   origins: readonly string[];
   /** What relative addresses are resolved against. */

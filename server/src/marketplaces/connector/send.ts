@@ -12,7 +12,7 @@ const DEFAULT_RETRY_AFTER_MS = 5 * SECOND;
 // An empty result or a removed item can come with these, so their bodies are read too.
 const NOT_FOUND = [404, 410];
 
-export interface Destination {
+interface Destination {
   origins: readonly string[];
   encoding: string;
   userAgent: string;
