@@ -85,14 +85,11 @@ export function assess(
     if (meets(condition) && isOnSale(item, now)) {
       considerAsNew(condition);
     }
-    const {auctionEndAlert, auctionMaxPrice} = condition;
-    if (
-      item.format === 'auction' &&
-      auctionEndAlert &&
-      meets(forAuctionEnding(condition, auctionMaxPrice))
-    ) {
-      isTracked = true;
-      if (isEnding) {
+    if (item.format === 'auction' && condition.auctionEndAlert) {
+      const endingMatcher = forAuctionEnding(condition, condition.auctionMaxPrice);
+      // Bids can still raise the price to `priceMin`, so tracking ignores that bound.
+      isTracked ||= meets({...endingMatcher, priceMin: null});
+      if (isEnding && meets(endingMatcher)) {
         found('auction_ending', condition);
       }
     }

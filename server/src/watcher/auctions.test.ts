@@ -66,6 +66,15 @@ test('an auction alerts once as new and once as ending, and an extension only mo
   expect(user.pushes().map(({kind}) => kind)).toEqual(['new_listing', 'auction_ending']);
 });
 
+test('an auction that is bid up to priceMin gets an ending alert', async () => {
+  const user = await hunter('yashica', {priceMin: 3000, auctionMaxPrice: null});
+  const itemId = listAuction('yashica', 12 * MINUTE, {priceJpy: 1});
+  await expect.poll(() => checkOf(itemId)).toBeDefined();
+  bid(itemId, 3500);
+  await server.clock.advance(3 * MINUTE);
+  await expect.poll(() => user.pushes()).toMatchObject([{kind: 'auction_ending', priceJpy: 3500}]);
+});
+
 test('auctions from before the condition are found on activation and on edit', async () => {
   const listedAt = server.clock.now() - 3 * DAY;
   const [cheap, dear] = [4800, 7000].map(priceJpy =>

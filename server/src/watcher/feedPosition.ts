@@ -14,6 +14,8 @@ export interface Read {
    * meets its own first page again on its second.
    */
   horizon: number;
+  /** Set on the first read of a keyword, when it continues past its first page. */
+  isInitial?: true;
 }
 
 /** How far a feed has been read. It is stored with each page, so an interrupted read resumes. */
@@ -62,8 +64,8 @@ function advance(read: Read, page: PageSummary, rowsThatEndIt: number, maxPages:
   return {rest: rest.cursor === null || isCapped ? null : rest, isCapped};
 }
 
-/** The very first read takes one page. */
-export function afterFirstPage(page: PageSummary, now: number): FeedPosition {
+/** The position after a feed's first page. The caller clears `head` to end the read there. */
+export function createInitialPosition(page: PageSummary, now: number): FeedPosition {
   const hasSeenEnd = page.nextCursor === null;
   return {
     stamp: now,
@@ -72,7 +74,7 @@ export function afterFirstPage(page: PageSummary, now: number): FeedPosition {
       ? KNOWN_ROWS_THAT_END_A_READ
       : Math.min(KNOWN_ROWS_THAT_END_A_READ, page.knownSince.length || Infinity),
     hasSeenEnd,
-    head: null,
+    head: {...startRead(now), cursor: page.nextCursor, pages: 1, isInitial: true},
     sweep: null,
     sweptAt: now,
   };
@@ -105,6 +107,6 @@ export function afterPage(
 /** A cursor can expire. From the top, a read covers the same rows, as its horizon stays. */
 export const restartReads = (position: FeedPosition): FeedPosition => ({
   ...position,
-  head: position.head && startRead(position.head.horizon),
+  head: position.head && {...startRead(position.head.horizon), isInitial: position.head.isInitial},
   sweep: position.sweep && startRead(position.sweep.horizon),
 });

@@ -50,19 +50,15 @@ async function storeAndMatch(
     now,
   );
 
-  const checks = [...assessed].flatMap(([itemId, {nextCheck}], place) =>
-    // A millisecond apart, so that pages are read in the list's order.
-    nextCheck
-      ? [
-          {
-            itemId,
-            marketplace: marketplace.id,
-            purpose: nextCheck.purpose,
-            dueAt: new Date(nextCheck.dueAt + place),
-          },
-        ]
-      : [],
-  );
+  const checks = [...assessed].flatMap(([itemId, {nextCheck}], index) => {
+    if (!nextCheck) {
+      return [];
+    }
+    // Checks that are due now are backdated 1 ms apart, so they run together and in list order.
+    const offsetMs = nextCheck.dueAt === now ? index - assessed.size : 0;
+    const dueAt = new Date(nextCheck.dueAt + offsetMs);
+    return {itemId, marketplace: marketplace.id, purpose: nextCheck.purpose, dueAt};
+  });
   await scheduleChecks(tx, checks);
   return checks.length;
 }

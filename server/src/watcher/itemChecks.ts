@@ -1,5 +1,4 @@
 import {MINUTE, SECOND, splitItemId} from '@hayamimi/core';
-import {clamp} from 'es-toolkit';
 import type {Selectable} from 'kysely';
 import {isAnyOf} from '../db/bulk';
 import type {Tables} from '../db/schema';
@@ -11,7 +10,9 @@ import {RECHECK_BEFORE_FREE_ALERT_MS} from './assess';
 import {ingest} from './ingest';
 import type {Station} from './station';
 
-const MAX_BATCH_SIZE = 16;
+// A batch's alerts wait for its last page, which lets a burst become one summary push.
+const BATCH_BUDGET_SECONDS = 2;
+const MAX_BATCH_SIZE = 40;
 const UNREADABLE_TRIES = 5;
 
 type Check = Selectable<Tables['itemChecks']>;
@@ -37,13 +38,13 @@ export async function checkItems(
   if (health.pageReads.restMs > 0) {
     return health.pageReads.restMs;
   }
+  const {requestsPerSecond} = marketplace.pacing;
   const upcoming = await db
     .selectFrom('itemChecks')
     .selectAll()
     .where(eb => eb.and({marketplace: marketplace.id, purpose}))
     .orderBy('dueAt')
-    // About half a second of the budget, as a batch's alerts wait for its last page.
-    .limit(clamp(Math.ceil(marketplace.pacing.requestsPerSecond / 2), 1, MAX_BATCH_SIZE))
+    .limit(Math.min(Math.ceil(requestsPerSecond * BATCH_BUDGET_SECONDS), MAX_BATCH_SIZE))
     .execute();
   const due = upcoming.filter(check => check.dueAt <= dateOn(clock));
   if (due.length === 0) {

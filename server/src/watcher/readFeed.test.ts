@@ -81,6 +81,17 @@ describe.each(['A', 'B', 'D'])('the whole feed of %s', id => {
   });
 });
 
+test("a keyword's first read continues through listings newer than its condition", async () => {
+  const poller = await steppedPoller('C');
+  const request = {keywordKey: 'camera', watchedSince: poller.server.clock.now()};
+  poller.listOld(60);
+  const expectedIds = poller.list(60);
+  expect((await poller.readPage(request)).head).not.toBeNull();
+  expect((await poller.readPage(request)).head).toBeNull();
+  await poller.readItems();
+  expect(await poller.matched()).toEqual(expectedIds.sort());
+});
+
 test('bumped rows are not new, and their age does not end a read', async () => {
   const poller = await steppedPoller('A');
   poller.listOld(200);

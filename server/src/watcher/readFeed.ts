@@ -1,13 +1,14 @@
 import type {ListQuery} from '../marketplaces/source';
 import {
-  afterFirstPage,
   afterPage,
+  createInitialPosition,
   restartReads,
   type FeedPosition,
   type Walk,
 } from './feedPosition';
-import {openFeed, savePosition} from './feeds';
+import {openFeed, savePosition, WHOLE_FEED} from './feeds';
 import {ingest} from './ingest';
+import {shouldContinueInitialRead} from './initialRead';
 import {compareWithSightings, saveSightings, type SightedRow} from './sightings';
 import type {Station} from './station';
 
@@ -45,9 +46,17 @@ export async function readFeedPage(
   const summary = {knownSince: ordered.map(row => row.knownSince), nextCursor: page.nextCursor};
   const {position, leftGap} = before
     ? afterPage(before, walk, summary, marketplace.pacing, now)
-    : {position: afterFirstPage(summary, now), leftGap: false};
+    : {position: createInitialPosition(summary, now), leftGap: false};
 
-  const arrivals = new Set(before ? arrivalsAmong(ordered, before, walk) : []);
+  const isInitialRead = !before || before.head?.isInitial;
+  if (isInitialRead) {
+    const shouldContinue =
+      request.keywordKey !== WHOLE_FEED &&
+      (await shouldContinueInitialRead(marketplace, page, request.watchedSince, signal));
+    position.head = shouldContinue ? position.head : null;
+  }
+
+  const arrivals = new Set(isInitialRead ? [] : arrivalsAmong(ordered, before, walk));
   const observations = rows
     .filter(row => row.hasChanged || arrivals.has(row))
     .map(row => ({listing: row.listing, arriving: arrivals.has(row)}));
