@@ -124,6 +124,7 @@ export interface Tables {
     position: GeneratedAlways<number>;
     scheduledFor: Date;
   };
+  prunedMatches: {conditionId: string; scheduledFor: Date};
   notices: {
     id: Generated<string>;
     accountId: string;

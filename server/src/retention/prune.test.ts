@@ -48,3 +48,16 @@ test('storage is pruned on schedule, keeping what alerts and prices need', async
   await itemsAfter(300);
   await expect.poll(() => rowsOf('sales')).toEqual([]);
 });
+
+test('lastMatchAt is unchanged after its match is pruned', async () => {
+  const server = await ownTestServer();
+  const user = await server.signUp('lifetime');
+  await user.save({keyword: 'camera'});
+  server.list('B', {title: 'camera'});
+  await expect.poll(() => user.feed()).toHaveLength(1);
+  const [{scheduledFor}] = await user.feed();
+
+  await server.clock.advance(91 * DAY);
+  await expect.poll(() => user.feed()).toEqual([]);
+  expect(await user.conditions()).toMatchObject([{lastMatchAt: scheduledFor}]);
+});

@@ -1,5 +1,6 @@
 import {DAY, MINUTE} from '@hayamimi/core';
 import {sql, type RawBuilder} from 'kysely';
+import {MATCH_OF_ALERT} from '../alerts/matchedConditions';
 import type {Context} from '../context';
 import type {Tables} from '../db/schema';
 import {dateOn} from '../runtime/clock';
@@ -54,6 +55,15 @@ export async function prune({db, clock}: Context, signal: AbortSignal): Promise<
     update items set keep_forever = true
     where listed_at is null and not keep_forever
       and id in (select item_id from alerts where found_at < ${alertsBefore})`.execute(db);
+  await sql`
+    insert into pruned_matches (condition_id, scheduled_for)
+    select condition_id, max(matches.scheduled_for) from alerts
+    join matches on ${MATCH_OF_ALERT}
+    join conditions on (conditions.id, conditions.account_id) = (condition_id, matches.account_id)
+    where found_at < ${alertsBefore}
+    group by condition_id order by condition_id
+    on conflict (condition_id) do update
+    set scheduled_for = greatest(pruned_matches.scheduled_for, excluded.scheduled_for)`.execute(db);
   await remove('alerts', sql`found_at < ${alertsBefore}`);
 
   await remove(

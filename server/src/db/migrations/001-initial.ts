@@ -214,6 +214,12 @@ create table matches (
 );
 create index on matches (condition_id, scheduled_for, position);
 
+-- The time of a condition's latest pruned match, so that its lastMatchAt survives pruning.
+create table pruned_matches (
+  condition_id uuid primary key references conditions on delete cascade,
+  scheduled_for timestamptz not null
+);
+
 -- The outbox for pushes about no item. One without a notice is a silent push.
 create table notices (
   id uuid primary key default gen_random_uuid(),
