@@ -132,8 +132,58 @@ test('a pasted column of prices fills the cells below, or none of them', async (
   await signIn(account);
   await cells(page, 'priceMax').nth(1).click();
   await paste(page, '500\r\ncheap\r\n');
-  await expect(page.getByRole('alert')).toContainText('because of the price for “flash”');
+  await expect(page.getByRole('alert')).toContainText('because of the value for “flash”');
   await expect(cells(page, 'priceMax')).toHaveText(['–', '–', '–']);
   await paste(page, '1,000\r\n2,000\r\n');
   await expectStored(account, [{priceMax: null}, {priceMax: 1000}, {priceMax: 2000}]);
+});
+
+test('a pasted column of excluded words fills the cells, including a blank last one', async ({
+  page,
+  signIn,
+  createAccount,
+}) => {
+  const account = await withConditions(
+    await createAccount(),
+    'keyword,exclude',
+    'lens,',
+    'film,expired',
+  );
+  await signIn(account);
+  await cells(page, 'excludeWords').first().click();
+  await paste(page, 'junk|mould\r\n\r\n');
+  await expectStored(account, [{excludeWords: ['junk', 'mould']}, {excludeWords: []}]);
+});
+
+test('typing continues in a row that no longer matches the filter', async ({
+  page,
+  signIn,
+  createAccount,
+}) => {
+  const account = await withConditions(await createAccount(), 'nikon F3', 'nikon FM2');
+  await signIn(account);
+  await page.getByRole('searchbox').fill('nikon');
+  await cells(page, 'keyword').first().click();
+  await type(page, 'canon A1', 'Tab');
+  await type(page, 'junk', 'Enter');
+  await expectStored(account, [
+    {keyword: 'canon A1', excludeWords: ['junk']},
+    {keyword: 'nikon FM2', excludeWords: []},
+  ]);
+});
+
+test('closing the tab with typed text asks for confirmation', async ({
+  page,
+  signIn,
+  createAccount,
+}) => {
+  await signIn(await createAccount());
+  await button(page, 'Add condition').click();
+  await type(page, 'lens');
+  const [dialog] = await Promise.all([
+    page.waitForEvent('dialog'),
+    page.close({runBeforeUnload: true}),
+  ]);
+  expect(dialog.type()).toBe('beforeunload');
+  await dialog.dismiss();
 });

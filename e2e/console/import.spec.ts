@@ -81,6 +81,7 @@ test('pasted rows are previewed, and an update can be added instead', async ({
     /lens.*Keyword already used/,
     /tripod.*Left inactive/,
   ]);
+  await expect(page.getByText('Line 2 adds another condition')).toBeVisible();
   await button(page, 'Import 2 conditions').click();
   await expectStored(account, [
     {priceMax: null},

@@ -54,11 +54,12 @@ async function write(batch: ConditionBatch, signal: AbortSignal) {
 
 const without = (edit: Edit) => state().pending.filter(other => other !== edit);
 
-async function send(edit: Edit, signal: AbortSignal) {
+async function sendEdit(edit: Edit, signal: AbortSignal) {
   const stored = new Map(state().stored);
   const {batch, conflicts} = toBatch(stored, edit);
   if (batch.save.length + batch.remove.length > 0) {
     const conditions = await write(batch, signal);
+    useConditions.setState({lastWriteAtMs: Date.now()});
     batch.remove.forEach(({id}) => stored.delete(id));
     conditions.forEach(condition => stored.set(condition.id, condition));
   }
@@ -74,13 +75,13 @@ async function send(edit: Edit, signal: AbortSignal) {
 /** Settles one edit. If the server cannot be reached, it throws and the edit stays pending. */
 export async function deliver(edit: Edit, signal: AbortSignal) {
   try {
-    await send(edit, signal).catch(async error => {
+    await sendEdit(edit, signal).catch(async error => {
       if (!isApiError(error, 'version_conflict') && !isApiError(error, 'not_found')) {
         throw error;
       }
       // The refusal names one condition. The whole list shows which changes can still go ahead.
       await readConditions(signal);
-      await send(edit, signal);
+      await sendEdit(edit, signal);
     });
   } catch (error) {
     if (!(error instanceof ApiError) || NOT_ABOUT_THE_EDIT.includes(error.code)) {

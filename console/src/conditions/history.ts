@@ -31,7 +31,7 @@ function enqueue(changes: readonly Change[], stack: Stack): number {
   return edit.length;
 }
 
-type Outcome = 'activated' | 'paused' | 'repriced' | 'duplicated' | 'deleted';
+type Outcome = 'activated' | 'paused' | 'repriced' | 'pasted' | 'duplicated' | 'deleted';
 
 /** Makes an edit that can be undone. With an outcome, a notice says what it did. */
 export function makeEdit(changes: readonly Change[], outcome?: Outcome) {

@@ -21,6 +21,8 @@ interface ConditionsState {
   marketplaces: readonly MarketplaceStatus[];
   undoable: readonly Edit[];
   redoable: readonly Edit[];
+  /** When the server last confirmed a write from this tab. */
+  lastWriteAtMs: number;
   /** What has to be read again. */
   stale: readonly Topic[];
   /** Why the last exchange with the server failed, if it did. */
@@ -36,6 +38,7 @@ export const useConditions = create<ConditionsState>(() => ({
   marketplaces: [],
   undoable: [],
   redoable: [],
+  lastWriteAtMs: 0,
   stale: ['conditions', 'marketplaces'],
   trouble: null,
 }));

@@ -4,11 +4,12 @@ import {deliver, readStale} from './exchange';
 import {markStale, TOPICS, useConditions} from './store';
 
 const RETRY_MS = 3 * SECOND;
-// A match only moves a "last match" time, which is not worth reading the list for each one.
-const MATCH_REFRESH_MS = 5 * SECOND;
+// Matches and echoes of this tab's edits change little, so they share one refetch of the list.
+const DEFERRED_REFRESH_MS = 5 * SECOND;
+const ECHO_WINDOW_MS = 300;
 
 const refreshAll = () => markStale(...TOPICS);
-const hasUnsavedEdits = () => useConditions.getState().pending.length > 0;
+export const hasUnsavedEdits = () => useConditions.getState().pending.length > 0;
 const onUnauthorized = () => noteSessionEnded(hasUnsavedEdits());
 
 /** One request at a time, so that edits arrive in order and an old list never hides a new edit. */
@@ -48,21 +49,31 @@ function startExchanges(signal: AbortSignal) {
   return useConditions.subscribe(run);
 }
 
+/** The server also notifies the tab that made a change, and an event does not name its source. */
+const isEchoExpected = () =>
+  hasUnsavedEdits() || Date.now() - useConditions.getState().lastWriteAtMs < ECHO_WINDOW_MS;
+
 function listenToServer() {
-  let matchTimer: ReturnType<typeof setTimeout> | undefined;
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleRefresh() {
+    refreshTimer ??= setTimeout(() => {
+      refreshTimer = undefined;
+      markStale('conditions');
+    }, DEFERRED_REFRESH_MS);
+  }
 
   const onEvent = (event: LiveEvent) => {
     if (event.type === 'ready') {
       refreshAll();
+    } else if (event.type === 'changed' && event.topic === 'conditions' && isEchoExpected()) {
+      scheduleRefresh();
     } else if (event.type === 'changed' && event.topic !== 'matches') {
       markStale(event.topic);
     } else if (event.type === 'push' && event.push.kind === 'silent') {
       markStale('conditions');
     } else if (event.type !== 'heartbeat') {
-      matchTimer ??= setTimeout(() => {
-        matchTimer = undefined;
-        markStale('conditions');
-      }, MATCH_REFRESH_MS);
+      scheduleRefresh();
     }
   };
 
@@ -70,14 +81,8 @@ function listenToServer() {
   const close = openLiveSocket({apiUrl, onEvent, onUnauthorized});
   return () => {
     close();
-    clearTimeout(matchTimer);
+    clearTimeout(refreshTimer);
   };
-}
-
-function warnOfUnsavedEdits(event: BeforeUnloadEvent) {
-  if (hasUnsavedEdits()) {
-    event.preventDefault();
-  }
 }
 
 /** Keeps the store and the server in step. Returns the function that stops it. */
@@ -88,6 +93,5 @@ export function startSync(): () => void {
   for (const name of ['online', 'offline', 'focus']) {
     window.addEventListener(name, refreshAll, {signal});
   }
-  window.addEventListener('beforeunload', warnOfUnsavedEdits, {signal});
   return () => stops.forEach(stop => stop());
 }

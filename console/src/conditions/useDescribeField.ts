@@ -1,8 +1,10 @@
 import {
   formatYen,
+  ITEM_CONDITIONS,
   MARKETPLACE_IDS,
   type ConditionDraft,
   type DraftField,
+  type ItemCondition,
   type MarketplaceId,
 } from '@hayamimi/core';
 import {useCallback} from 'react';
@@ -15,6 +17,12 @@ export function useMarketplaceName() {
     (slot: MarketplaceId) => marketplaces.find(({id}) => id === slot)?.name ?? slot,
     [marketplaces],
   );
+}
+
+/** The lowest grade of a list that runs without a gap from `new`, as in "Good or better". */
+function findLowestGrade(grades: ItemCondition[]): ItemCondition | undefined {
+  const isRange = grades.length > 1 && grades.every((id, index) => id === ITEM_CONDITIONS[index]);
+  return isRange ? grades.at(-1) : undefined;
 }
 
 /** A field's value in words. A field that is not set is blank. */
@@ -31,8 +39,12 @@ export function useDescribeField(): DescribeField {
           return draft.keyword;
         case 'excludeWords':
           return list(draft.excludeWords);
-        case 'conditions':
-          return list(draft.conditions.map(id => t(`itemConditions.${id}`)));
+        case 'conditions': {
+          const lowestGrade = findLowestGrade(draft.conditions);
+          return lowestGrade
+            ? t('table.gradeOrBetter', {grade: t(`itemConditions.${lowestGrade}`)})
+            : list(draft.conditions.map(id => t(`itemConditions.${id}`)));
+        }
         case 'category':
           return draft.category ? t(`categories.${draft.category}`) : '';
         case 'marketplaces':

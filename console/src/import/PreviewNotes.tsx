@@ -12,6 +12,7 @@ export const PreviewNotes = ({preview: {report, isDone}}: {preview: Preview}) =>
   const {rows, errors, hasHeader, ignoredColumns, ignoredLines} = report;
   const isEmpty = rows.length + errors.length === 0;
   const leftInactive = rows.filter(row => row.leftInactive).length;
+  const duplicateKeywordLines = rows.filter(row => row.keywordExists).map(row => row.line);
   const listOf = (values: (string | number)[]) => ({
     count: values.length,
     list: truncate(values.join(t('listSeparator')), 160),
@@ -21,6 +22,9 @@ export const PreviewNotes = ({preview: {report, isDone}}: {preview: Preview}) =>
     isEmpty && t('import.empty'),
     errors.length > 0 &&
       t(isDone ? 'import.wereRefused' : 'import.willRefuse', {count: errors.length}),
+    !isDone &&
+      duplicateKeywordLines.length > 0 &&
+      t('import.duplicateKeywords', listOf(duplicateKeywordLines)),
     leftInactive > 0 && t('import.overLimit', {count: leftInactive, limit}),
   ].filter(Boolean);
   const remarks = [

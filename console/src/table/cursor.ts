@@ -3,6 +3,7 @@ import {create} from 'zustand';
 import {creation, revision, type Row} from '../conditions/changes';
 import {makeEdit} from '../conditions/history';
 import {fromTyped, isTyped, toTyped, type Column} from './columns';
+import {pinRow} from './view';
 
 export interface Cursor {
   id: string;
@@ -42,9 +43,18 @@ export function saveCell(row: Row, patch: Partial<ConditionDraft>, isNew = false
   const {data: draft, error} = conditionDraftSchema.safeParse({...row, ...patch});
   updateEditing({problem: error?.issues[0]?.message});
   if (draft) {
+    pinRow(row.id);
     makeEdit([isNew ? creation(draft, row.id) : revision(row, draft)]);
   }
   return draft !== undefined;
+}
+
+export function hasUncommittedText(): boolean {
+  const {cursor, editing} = useCursor.getState();
+  if (!cursor || !editing || !isTyped(cursor.column)) {
+    return false;
+  }
+  return editing.text.trim() !== toTyped(editing.row, cursor.column);
 }
 
 /** Saves what was typed, if anything. False means that it is invalid and the cell stays open. */
@@ -52,8 +62,7 @@ export function finishEditing(): boolean {
   const {cursor, editing} = useCursor.getState();
   if (cursor && editing && isTyped(cursor.column)) {
     const {row, text, isNew} = editing;
-    const isChanged = text.trim() !== toTyped(row, cursor.column);
-    if (isChanged && !saveCell(row, fromTyped(text, cursor.column), isNew)) {
+    if (hasUncommittedText() && !saveCell(row, fromTyped(text, cursor.column), isNew)) {
       return false;
     }
   }

@@ -9,13 +9,15 @@ import {fromTyped, isPrice} from './columns';
 import {stopEditing} from './cursor';
 import type {Place} from './keyboard';
 
-const refuse = (text: string) => notify({topic: 'edit', tone: 'error', text});
+const showPasteError = (text: string) => notify({topic: 'edit', tone: 'error', text});
 
-/** A column of prices, copied from a spreadsheet, fills the cells from the cursor down. */
+/** A pasted column of prices or excluded words fills the cells from the cursor down. */
 export function pasteColumn(event: ClipboardEvent, {rows, index, column}: Place) {
   const text = event.clipboardData.getData('text');
-  const lines = text.trimEnd().split(/\r\n?|\n/);
-  if (!isPrice(column) || lines.length < 2 || text.includes('\t')) {
+  // A spreadsheet terminates every row with a line break, so further blank lines are blank cells.
+  const lines = text.replace(/\r?\n$/, '').split(/\r?\n/);
+  const acceptsColumn = isPrice(column) || column === 'excludeWords';
+  if (!acceptsColumn || lines.length < 2 || text.includes('\t')) {
     return;
   }
   event.preventDefault();
@@ -23,7 +25,7 @@ export function pasteColumn(event: ClipboardEvent, {rows, index, column}: Place)
   for (const [offset, line] of lines.entries()) {
     const row = rows[index + offset];
     if (!row) {
-      return refuse(t('table.pasteTooLong'));
+      return showPasteError(t('table.pasteTooLong'));
     }
     const {data: draft, error} = conditionDraftSchema.safeParse({
       ...row,
@@ -31,10 +33,10 @@ export function pasteColumn(event: ClipboardEvent, {rows, index, column}: Place)
     });
     if (!draft) {
       const cause = describeProblem(error.issues[0]!.message, currentLanguage());
-      return refuse(t('table.pasteInvalid', {keyword: row.keyword, cause}));
+      return showPasteError(t('table.pasteInvalid', {keyword: row.keyword, cause}));
     }
     changes.push(revision(row, draft));
   }
   stopEditing();
-  makeEdit(changes, 'repriced');
+  makeEdit(changes, isPrice(column) ? 'repriced' : 'pasted');
 }

@@ -10,18 +10,19 @@ export function useVisibleRows(): Row[] {
   const rows = useConditions(state => state.rows);
   const order = useConditions(state => state.order);
   const filters = useView(view => view.filters);
+  const pinnedIds = useView(view => view.pinnedIds);
   const sorted = useView(view => view.sorted);
   const edited = useCursor(({editing}) => editing?.row);
 
   return useMemo(() => {
-    const passes = compileFilters(filters);
+    const matchesFilters = compileFilters(filters);
     const ids = new Set([...sorted, ...order, ...(edited ? [edited.id] : [])]);
     return [...ids].flatMap(id => {
       const row = rows.get(id);
       if (id === edited?.id) {
         return row ?? edited;
       }
-      return row && passes(row) ? row : [];
+      return row && (pinnedIds.has(id) || matchesFilters(row)) ? row : [];
     });
-  }, [rows, order, filters, sorted, edited]);
+  }, [rows, order, filters, pinnedIds, sorted, edited]);
 }

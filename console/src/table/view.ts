@@ -8,6 +8,8 @@ const NO_FILTERS: Filters = {query: '', status: 'all', marketplace: null};
 
 interface View {
   filters: Filters;
+  /** Rows edited under the current filters. They stay visible even if they no longer match. */
+  pinnedIds: ReadonlySet<string>;
   sort: Sort | null;
   /** The order at the moment of sorting, so that an edit does not move its row. */
   sorted: readonly string[];
@@ -18,6 +20,7 @@ interface View {
 
 export const useView = create<View>(() => ({
   filters: NO_FILTERS,
+  pinnedIds: new Set(),
   sort: null,
   sorted: [],
   selected: new Set(),
@@ -25,9 +28,16 @@ export const useView = create<View>(() => ({
 }));
 
 export const setFilters = (change: Partial<Filters>) =>
-  useView.setState(({filters}) => ({filters: {...filters, ...change}, selected: new Set()}));
+  useView.setState(({filters}) => ({
+    filters: {...filters, ...change},
+    pinnedIds: new Set(),
+    selected: new Set(),
+  }));
 
 export const clearFilters = () => setFilters(NO_FILTERS);
+
+export const pinRow = (id: string) =>
+  useView.setState(({pinnedIds}) => ({pinnedIds: new Set(pinnedIds).add(id)}));
 
 /** Ascending, then descending, then back to the order of creation. */
 export function cycleSort(column: Sort['column'], describe: DescribeField) {

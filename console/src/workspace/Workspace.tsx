@@ -15,6 +15,7 @@ import {ConditionsCard} from './ConditionsCard';
 import {Heading} from './Heading';
 import {SaveStatus, TroubleBanner} from './SaveStatus';
 import {useHistoryKeys} from './useHistoryKeys';
+import {useUnloadWarning} from './useUnloadWarning';
 
 const ACCOUNT_STORES: StoreApi<object>[] = [
   useConditions,
@@ -27,6 +28,7 @@ const ACCOUNT_STORES: StoreApi<object>[] = [
 export const Workspace = () => {
   useImportGestures();
   useHistoryKeys();
+  useUnloadWarning();
 
   useEffect(() => {
     const stopSync = startSync();

@@ -49,6 +49,10 @@ export const importing = defineStrings(
       overLimit_one: 'Your plan allows {{limit}} active conditions, so 1 is left inactive.',
       overLimit_other:
         'Your plan allows {{limit}} active conditions, so {{count, number}} are left inactive.',
+      duplicateKeywords_one:
+        'Line {{list}} adds another condition for a keyword that is already used.',
+      duplicateKeywords_other:
+        '{{count, number}} rows add another condition for a keyword that is already used: lines {{list}}.',
       noHeader: 'There is no header row, so cells are read in this order: {{list}}.',
       ignoredColumns: 'Unknown columns are ignored: {{list}}.',
       ignoredLines_one: 'Line {{list}} is a title or a repeated header, and is ignored.',
@@ -104,6 +108,8 @@ export const importing = defineStrings(
         '{{count, number}}行は取り込めませんでした。修正して取り込み直せば、取り込み済みの行はスキップされます。',
       overLimit_other:
         '有効にできる条件は{{limit}}件までのため、{{count, number}}件は停止中になります。',
+      duplicateKeywords_other:
+        '{{count, number}}行は、すでにあるキーワードの別の条件として追加されます（{{list}}行目）。',
       noHeader: '見出し行がないため、次の順で読み込みます：{{list}}。',
       ignoredColumns: '不明な列は無視します：{{list}}。',
       ignoredLines_other: '{{list}}行目は表題か見出しの繰り返しのため、無視します。',
