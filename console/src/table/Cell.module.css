@@ -1,6 +1,6 @@
 .value {
   flex: 1;
-  padding: 0 10px;
+  padding: 0 8px;
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -24,7 +24,7 @@
   position: absolute;
   inset: 2px;
   width: calc(100% - 4px);
-  padding: 0 8px;
+  padding: 0 6px;
   border: 0;
   border-radius: 4px;
   background: var(--surface);
@@ -46,7 +46,11 @@
   }
   :is([data-column='keyword'], [data-column='excludeWords']) > &:not([data-resting]) {
     z-index: 1;
-    min-width: 320px;
+    right: auto;
+    width: auto;
+    min-width: calc(100% - 4px);
+    max-width: 640px;
+    field-sizing: content;
   }
 }
 

@@ -8,6 +8,8 @@
   overflow: auto;
   overflow-anchor: none;
   isolation: isolate;
+  /* An opaque background lets the compositor scroll without repainting. */
+  background: var(--surface);
   scroll-padding-top: var(--header-height);
 }
 
@@ -31,11 +33,11 @@
 .row {
   display: grid;
   grid-template-columns:
-    [select] 40px [active] 60px [keyword] minmax(176px, 3.4fr) [excluded] minmax(128px, 2.8fr)
-    [min] minmax(92px, 1fr) [max] minmax(92px, 1fr) [item-condition] minmax(122px, 2fr)
-    [category] minmax(116px, 1.6fr) [marketplaces] minmax(110px, 1.2fr)
-    [auction-alert] minmax(92px, 1fr)
-    [auction-max] minmax(94px, 1fr) [last-match] minmax(92px, 1fr);
+    [select] 40px [active] 56px [keyword] minmax(178px, 3.4fr) [excluded] minmax(104px, 2.8fr)
+    [min] minmax(88px, 1fr) [max] minmax(88px, 1fr) [item-condition] minmax(134px, 2fr)
+    [category] minmax(146px, 1.6fr) [marketplaces] minmax(106px, 1.2fr)
+    [auction-alert] minmax(88px, 1fr)
+    [auction-max] minmax(98px, 1fr) [last-match] minmax(88px, 1fr);
 }
 
 .header {
@@ -55,7 +57,7 @@
     gap: 1px;
     width: 100%;
     height: 100%;
-    padding: 0 10px;
+    padding: 0 8px;
     outline-offset: -2px;
     white-space: nowrap;
   }
@@ -79,6 +81,10 @@
   inset-inline: 0;
   border-bottom: 1px solid var(--faint-line);
 
+  /* Lets the browser cache each row's paint. The cursor's row is exempt: its editor overflows. */
+  &:not(:has([data-cursor])) {
+    contain: strict;
+  }
   &:hover {
     background: var(--hover);
   }
@@ -123,7 +129,7 @@
   flex: 1;
   align-items: center;
   align-self: stretch;
-  padding-left: 10px;
+  padding-left: 8px;
   cursor: pointer;
 
   [data-column='select'] > & {

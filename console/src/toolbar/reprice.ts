@@ -1,4 +1,5 @@
-import {conditionDraftSchema, parseTypedYen} from '@hayamimi/core';
+import {criteriaChecks, criteriaFields, parseTypedYen} from '@hayamimi/core';
+import {z} from 'zod';
 import type {Row} from '../conditions/changes';
 import type {PriceField} from '../table/columns';
 
@@ -11,6 +12,13 @@ export interface Repricing {
   unit: 'percent' | 'yen';
   amount: string;
 }
+
+// Only the price rules: the full draft schema is too slow for thousands of rows on each keystroke.
+const {priceMin, priceMax} = criteriaFields;
+const [priceOrderCheck] = criteriaChecks;
+const pricesSchema = z
+  .object({priceMin, priceMax, auctionMaxPrice: priceMax})
+  .check(priceOrderCheck);
 
 export const isRelative = ({method}: Repricing) => method === 'raise' || method === 'lower';
 
@@ -46,7 +54,7 @@ export function planRepricing(rows: readonly Row[], repricing: Repricing) {
     .map(row => ({row, price: formula(row[field])}))
     .filter(({row, price}) => price !== row[field]);
   const repriced = moved.filter(
-    ({row, price}) => conditionDraftSchema.safeParse({...row, [field]: price}).success,
+    ({row, price}) => pricesSchema.safeParse({...row, [field]: price}).success,
   );
   const blank = isRelative(repricing) ? rows.filter(row => row[field] === null).length : 0;
   return {repriced, blank, invalid: moved.length - repriced.length};
