@@ -2,7 +2,16 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {describeError} from '../i18n/describeError';
 import {useIsOffline} from '../stores/connection';
-import {radius, space, TONES, TOUCH_TARGET, useTheme, type Tone} from '../theme';
+import {
+  BAR_FONT_SCALE,
+  MAX_FONT_SCALE,
+  radius,
+  space,
+  TONES,
+  TOUCH_TARGET,
+  useTheme,
+  type Tone,
+} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {showError} from './notices';
 import {Text} from './Text';
@@ -23,7 +32,11 @@ export const Banner = ({icon, message, tone = 'warning', action, rounded}: Props
   return (
     <View aria-live="polite" style={[styles.banner, rounded && styles.rounded, {backgroundColor}]}>
       <Icon name={icon} size={20} color={ink} />
-      <Text variant="detail" color={ink} style={styles.message}>
+      <Text
+        variant="detail"
+        color={ink}
+        maxFontSizeMultiplier={rounded ? MAX_FONT_SCALE : BAR_FONT_SCALE}
+        style={styles.message}>
         {message}
       </Text>
       {action && <TextButton {...action} color={ink} />}

@@ -4,6 +4,7 @@ import {radius, space, themedStyles} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {WithTrailing} from './WithTrailing';
 
 interface Props {
   title: string;
@@ -27,7 +28,7 @@ export const RadioCard = ({title, hint, tag, trailing, selected, onPress}: Props
         name={selected ? 'radiobox-marked' : 'radiobox-blank'}
         color={selected ? 'primary' : 'outline'}
       />
-      <View style={styles.words}>
+      <WithTrailing trailing={trailing}>
         <View style={styles.title}>
           <Text bold>{title}</Text>
           {tag}
@@ -35,8 +36,7 @@ export const RadioCard = ({title, hint, tag, trailing, selected, onPress}: Props
         <Text variant="detail" color="textMuted">
           {hint}
         </Text>
-      </View>
-      {trailing}
+      </WithTrailing>
     </Touchable>
   );
 };
@@ -60,6 +60,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   selected: {borderColor: colors.primary},
-  words: {flex: 1},
   title: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm},
 }));

@@ -5,42 +5,42 @@ import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Toggle, type ToggleProps} from './Toggle';
 import {Touchable} from './Touchable';
+import {WithTrailing} from './WithTrailing';
 
 interface LabelProps {
   label: string;
   hint?: string;
   icon?: IconName;
   danger?: boolean;
+  trailing?: ReactNode;
 }
 
-const RowLabel = ({label, hint, icon, danger}: LabelProps) => (
+const RowLabel = ({label, hint, icon, danger, trailing}: LabelProps) => (
   <>
     {icon && <Icon name={icon} color={danger ? 'error' : 'accent'} />}
-    <View style={styles.words}>
+    <WithTrailing trailing={trailing}>
       <Text color={danger ? 'error' : 'text'}>{label}</Text>
       {!!hint && (
         <Text variant="detail" color="textMuted">
           {hint}
         </Text>
       )}
-    </View>
+    </WithTrailing>
   </>
 );
 
 interface RowProps extends LabelProps {
   onPress?(): void;
-  trailing?: ReactNode;
   /** Shows that the row leads to another screen. */
   chevron?: boolean;
   disabled?: boolean;
 }
 
 /** An icon row, for a `Card flush` or a sheet. */
-export const Row = ({onPress, trailing, chevron, disabled, ...label}: RowProps) => {
+export const Row = ({onPress, chevron, disabled, ...label}: RowProps) => {
   const content = (
     <>
       <RowLabel {...label} />
-      {trailing}
       {chevron && <Icon name="chevron-right" />}
     </>
   );
@@ -68,5 +68,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  words: {flex: 1},
 });

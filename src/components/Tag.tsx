@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: 2,
-    borderRadius: radius.pill,
+    borderRadius: radius.card,
   },
   label: {flexShrink: 1},
 });

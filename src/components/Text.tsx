@@ -1,5 +1,5 @@
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
-import {fonts, typeScale, useTheme, type ColorName} from '../theme';
+import {fonts, MAX_FONT_SCALE, typeScale, useTheme, type ColorName} from '../theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -12,6 +12,7 @@ export const Text = ({variant = 'body', color = 'text', bold, centered, style, .
   const {colors} = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...rest}
       style={[
         styles.text,

@@ -1,6 +1,6 @@
 import {useState, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
-import {useTheme} from '../theme';
+import {MAX_FONT_SCALE, useTheme} from '../theme';
 import {Field, type FieldProps} from './Field';
 import {useInputStyles} from './inputStyles';
 import {Text} from './Text';
@@ -25,6 +25,7 @@ export const TextField = ({label, hint, error, prefix, invalid, style, ...input}
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...input}
           onFocus={event => {
             setFocused(true);

@@ -23,6 +23,20 @@ export function formatAgo(time: string, now: number): string {
   return ms < MINUTE ? i18n.t('common.justNow') : i18n.t('common.ago', {span: formatSpan(ms)});
 }
 
+/** `formatAgo` with abbreviated units, as in "12m ago". */
+export function formatAgoShort(time: string, now: number): string {
+  const ms = now - Date.parse(time);
+  if (ms >= DAY) {
+    return i18n.t('common.daysAgo', {days: Math.floor(ms / DAY)});
+  }
+  if (ms >= HOUR) {
+    return i18n.t('common.hoursAgo', {hours: Math.floor(ms / HOUR)});
+  }
+  return ms >= MINUTE
+    ? i18n.t('common.minutesAgo', {minutes: Math.floor(ms / MINUTE)})
+    : i18n.t('common.justNow');
+}
+
 /** A countdown in its two largest units, as in "9m 05s left". */
 export function formatTimeLeft(ms: number): string {
   const {minutes = 0, seconds = 0} = intervalToDuration({start: 0, end: ms % HOUR});

@@ -21,7 +21,10 @@ export const typeScale = {
   caption: {fontFamily: fonts.regular, fontSize: 12, lineHeight: 18},
 } as const;
 
-/** How far text in a bar of fixed shape follows the system's text size. Other text has no cap. */
+/** The cap on the system's text scale: WCAG's 200%. Beyond it, prices wrap mid-number. */
+export const MAX_FONT_SCALE = 2;
+
+/** The cap in a bar that does not scroll, which would otherwise leave no room for the content. */
 export const BAR_FONT_SCALE = 1.3;
 
 export const pressedStyle = {opacity: 0.6} as const;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../../theme';
+import {BAR_FONT_SCALE, space} from '../../theme';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {TextButton} from '../TextButton';
@@ -12,7 +12,12 @@ export const FilterSummary = ({phrases, onClear}: {phrases: string[]; onClear():
     phrases.length > 0 && (
       <View style={styles.summary}>
         <Icon name="filter-variant" size={18} />
-        <Text variant="detail" color="textMuted" numberOfLines={2} style={styles.phrases}>
+        <Text
+          variant="detail"
+          color="textMuted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
+          style={styles.phrases}>
           {phrases.join(' · ')}
         </Text>
         <TextButton label={t('criteria.clearFilters')} onPress={onClear} />

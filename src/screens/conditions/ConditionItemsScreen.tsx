@@ -14,7 +14,7 @@ import {Toolbar} from '../../components/Toolbar';
 import {openPriceTrend} from '../../navigation/navigationRef';
 import type {ScreenProps} from '../../navigation/routes';
 import {setConditionActive, useCondition} from '../../stores/conditions';
-import {space} from '../../theme';
+import {BAR_FONT_SCALE, space} from '../../theme';
 import {ConditionMatches} from './ConditionMatches';
 import {RefusalBanner} from './RefusalBanner';
 
@@ -61,7 +61,11 @@ export const ConditionItemsScreen = ({route, navigation}: ScreenProps<'Condition
                 <Text variant="detail" bold color="warning">{` · ${t('conditions.waiting')}`}</Text>
               )}
             </Text>
-            <Text variant="detail" color="textMuted" numberOfLines={2}>
+            <Text
+              variant="detail"
+              color="textMuted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={BAR_FONT_SCALE}>
               {describeFilters(criteria).join(' · ') || t('criteria.unfiltered')}
             </Text>
           </View>

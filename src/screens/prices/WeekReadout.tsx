@@ -45,8 +45,8 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.page,
   },
   heading: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
-  columns: {flexDirection: 'row', flexWrap: 'wrap'},
-  column: {minWidth: '33%', flexGrow: 1},
+  columns: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
+  column: {minWidth: '30%', flexGrow: 1},
   name: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
   swatch: {width: 14, height: 4, borderRadius: radius.pill},
 }));

@@ -10,9 +10,9 @@ import {useClock} from '../../stores/clock';
 import {useIsStatusCurrent} from '../../stores/marketplaces';
 import {space} from '../../theme';
 
-export function useLastChecked({lastCheckedAt}: MarketplaceStatus): string {
+export function useLastChecked({lastCheckedAt}: MarketplaceStatus, formatTime = formatAgo): string {
   const {t} = useTranslation();
-  return useClock(now => (lastCheckedAt ? formatAgo(lastCheckedAt, now) : t('health.notYet')));
+  return useClock(now => (lastCheckedAt ? formatTime(lastCheckedAt, now) : t('health.notYet')));
 }
 
 const Report = ({marketplace}: {marketplace: MarketplaceStatus}) => {
