@@ -1,5 +1,13 @@
 import {join} from 'node:path';
-import {build, createServer, preview, type InlineConfig, type ServerOptions} from 'vite';
+import {
+  build,
+  createLogger,
+  createServer,
+  preview,
+  type InlineConfig,
+  type Logger,
+  type ServerOptions,
+} from 'vite';
 
 export const FRONT_ENDS = ['preview', 'console'] as const;
 export type FrontEnd = (typeof FRONT_ENDS)[number];
@@ -32,9 +40,25 @@ const listenOn = (port: number, {apiUrl, devUrl}: Backend): ServerOptions => ({
   },
 });
 
+/** The proxy otherwise prints a stack trace for each socket that a closing tab drops. */
+function createErrorLogger(): Logger {
+  const logger = createLogger('error', {allowClearScreen: false});
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!message.includes('ws proxy')) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
 /** Serves a front end from its source, reloading on every edit. */
 export async function startFrontEnd(name: FrontEnd, port: number, backend: Backend) {
-  const server = await createServer({...configOf(name), server: listenOn(port, backend)});
+  const server = await createServer({
+    ...configOf(name),
+    customLogger: createErrorLogger(),
+    server: listenOn(port, backend),
+  });
   return server.listen();
 }
 

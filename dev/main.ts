@@ -3,6 +3,7 @@ import getPort from 'get-port';
 import {localUrl, startFrontEnd} from './frontEnds';
 import {readDevOptions} from './server/options';
 import {startDevBackend} from './server/startDevBackend';
+import {loadIcons} from './simulator/stock/pictures';
 
 await runMain(async () => {
   const options = readDevOptions(process.env);
@@ -13,6 +14,8 @@ await runMain(async () => {
   const consolePort = await getPort({port: options.port && options.port + 2});
 
   const consoleUrl = localUrl(consolePort);
+  // Otherwise the first alert arrives before its picture.
+  await loadIcons();
   const backend = await startDevBackend({...options, port, devPort, consoleUrl});
   const frontEnds = await Promise.all([
     startFrontEnd('preview', previewPort, backend),

@@ -30,8 +30,8 @@ export const BACKDROP_COUNT = BACKDROPS.length;
 export const photosOf = ({picture}: Product, backdrop: number): string[] =>
   VIEWS.map((_, view) => `/pictures/${picture}/${backdrop}/${view}.jpg`);
 
-// The set is very large, so it is read on the first request, and only our icons are kept.
-const loadIcons = once(async () => {
+/** The icon set is slow to parse, so it is read on first use, and only our icons are kept. */
+export const loadIcons = once(async () => {
   const file = createRequire(import.meta.url).resolve('@iconify-json/fluent-emoji/icons.json');
   const {icons} = JSON.parse(await readFile(file, 'utf8')) as {
     icons: Record<string, {body: string}>;
