@@ -114,6 +114,27 @@ test('the built server takes a listing through to the live socket, with nothing 
   }
 });
 
+test('SIGTERM completes a request in flight on a keep-alive connection, then exits with 0', async () => {
+  const {child, url} = await serve({ROLE: 'api'});
+  const {token} = await (await fetch(`${url}/v1/accounts`, {method: 'POST'})).json();
+  const exit = once(child, 'exit');
+  simulator.markets.A.fault = 'slow';
+  onTestFinished(() => void (simulator.markets.A.fault = 'none'));
+  simulator.events.once('request', () => child.kill('SIGTERM'));
+
+  const response = await fetch(`${url}/v1/search?keyword=camera`, {
+    headers: {authorization: `Bearer ${token}`},
+  });
+  expect(response.status).toBe(200);
+  expect(await exit).toEqual([0, null]);
+});
+
+test('a request through a proxy that TRUST_PROXY does not list logs a warning', async () => {
+  const {url, log} = await serve({ROLE: 'api'});
+  await fetch(`${url}/v1/capabilities`, {headers: {'x-forwarded-for': '192.0.2.1'}});
+  await expect.poll(log).toContain('add it to TRUST_PROXY');
+});
+
 test.each([
   [{DATABASE_URL: ''}, /^DATABASE_URL: must be set\n$/],
   [

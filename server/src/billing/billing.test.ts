@@ -106,6 +106,16 @@ test.each([
   expect(await user.api(endpoints.getAccount)).toMatchObject({proSource: 'yearly'});
 });
 
+test('a purchase that the operator released can be redeemed by another account', async () => {
+  const [previousHolder, buyer] = [await server.signUp(), await server.signUp()];
+  const entitlement = server.store.purchase(randomUUID(), 'lifetime');
+  await redeem(previousHolder, entitlement);
+
+  await operator('release', (await server.store.verify(entitlement.receipt)).id);
+  expect(await redeem(buyer, entitlement)).toMatchObject({tier: 'pro'});
+  expect(await previousHolder.api(endpoints.getAccount)).toMatchObject({tier: 'free'});
+});
+
 test('support requests are listed priority first until they are closed', async () => {
   const write = async (plan, message) =>
     (await server.signUp(plan)).api(endpoints.contactSupport, {
