@@ -123,6 +123,20 @@ const draftFields = {
 export const conditionDraftSchema = z.object(draftFields).check(...criteriaChecks);
 export type ConditionDraft = z.output<typeof conditionDraftSchema>;
 
+/** The initial values of a new condition. It is invalid until it has a keyword. */
+export const BLANK_DRAFT: ConditionDraft = {
+  keyword: '',
+  excludeWords: [],
+  priceMin: null,
+  priceMax: null,
+  conditions: [],
+  category: null,
+  marketplaces: [...MARKETPLACE_IDS],
+  auctionEndAlert: false,
+  auctionMaxPrice: null,
+  active: true,
+};
+
 export const conditionIdSchema = z.guid().toLowerCase();
 
 /** The version last seen. 0 creates. */

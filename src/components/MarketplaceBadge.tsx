@@ -2,7 +2,7 @@ import {MARKETPLACE_IDS, type MarketplaceId} from '@hayamimi/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {findMarketplace, marketplaceName, useMarketplaces} from '../stores/marketplaces';
-import {radius, space, themedStyles} from '../theme';
+import {pillStyle, radius, themedStyles} from '../theme';
 import {Text} from './Text';
 
 export const MarketplaceDot = ({id}: {id: MarketplaceId}) => {
@@ -47,16 +47,7 @@ export const AllMarketplacesBadge = () => {
 };
 
 const useStyles = themedStyles(colors => ({
-  badge: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-    borderRadius: radius.pill,
-    backgroundColor: colors.fill,
-  },
+  badge: pillStyle,
   delayed: {backgroundColor: colors.warningSoft},
   dot: {width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.outline},
   dots: {flexDirection: 'row', gap: 1},

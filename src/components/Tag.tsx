@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {radius, space, TONES, useTheme, type Tone} from '../theme';
+import {pillStyle, TONES, useTheme, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
@@ -23,14 +23,6 @@ export const Tag = ({label, tone = 'neutral', icon}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  tag: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-    borderRadius: radius.card,
-  },
+  tag: pillStyle,
   label: {flexShrink: 1},
 });

@@ -6,6 +6,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Hermes lacks these, so code that needs them must fail here too.
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
+delete Intl.ListFormat;
+
 configure({asyncUtilTimeout: 30_000});
 
 const complaints = jest.fn();

@@ -29,3 +29,24 @@ export const BAR_FONT_SCALE = 1.3;
 
 export const pressedStyle = {opacity: 0.6} as const;
 export const disabledStyle = {opacity: 0.45} as const;
+
+/** The shape of a tag or badge. */
+export const pillStyle = {
+  maxWidth: '100%',
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.xs,
+  paddingHorizontal: space.sm,
+  paddingVertical: 2,
+  // Fully round at one line, without cutting into text that wraps.
+  borderRadius: radius.card,
+} as const;
+
+/** A row of text and pills that wraps. */
+export const wrappingRowStyle = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  columnGap: space.sm,
+  rowGap: space.xs,
+} as const;

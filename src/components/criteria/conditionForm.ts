@@ -1,8 +1,8 @@
 import {
+  BLANK_DRAFT,
   conditionDraftSchema,
   describeProblem,
   draftOf,
-  MARKETPLACE_IDS,
   parseTypedYen,
   splitTypedList,
   type ConditionDraft,
@@ -17,19 +17,6 @@ export type TypedName = PriceName | 'keyword' | 'excludeWords';
 
 /** A draft while it is being typed. Search uses the same form, for its criteria. */
 export type FormValues = Omit<ConditionDraft, TypedName> & Record<TypedName, string>;
-
-export const BLANK_DRAFT: ConditionDraft = {
-  keyword: '',
-  excludeWords: [],
-  priceMin: null,
-  priceMax: null,
-  conditions: [],
-  category: null,
-  marketplaces: [...MARKETPLACE_IDS],
-  auctionEndAlert: false,
-  auctionMaxPrice: null,
-  active: true,
-};
 
 /** Fields whose error can be mended by typing in another. */
 const DEPENDENTS: Partial<Record<keyof FormValues, TypedName>> = {

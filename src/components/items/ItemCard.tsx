@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
 import {openItemPage} from '../../services/openItemPage';
 import {useClock} from '../../stores/clock';
-import {disabledStyle, pressedStyle, radius, space} from '../../theme';
+import {disabledStyle, pressedStyle, radius, space, wrappingRowStyle} from '../../theme';
 import {Card} from '../Card';
 import {IconButton} from '../IconButton';
 import {MarketplaceBadge} from '../MarketplaceBadge';
@@ -110,13 +110,7 @@ const styles = StyleSheet.create({
   photo: {width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radius.control},
   words: {flex: 1},
   skeletonWords: {flex: 1, justifyContent: 'space-between'},
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    rowGap: space.xs,
-  },
+  line: wrappingRowStyle,
   priceLine: {paddingRight: space.xl, marginBottom: 2, rowGap: 0},
   title: {flexGrow: 1, marginBottom: space.xs + 2},
   open: {position: 'absolute', top: space.xs, right: 0},

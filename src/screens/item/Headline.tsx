@@ -8,7 +8,7 @@ import {MarketplaceBadge} from '../../components/MarketplaceBadge';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {TimeAgo} from '../../components/TimeAgo';
-import {space} from '../../theme';
+import {space, wrappingRowStyle} from '../../theme';
 import {Gallery} from './Gallery';
 
 export const Headline = ({item, match}: {item: Item; match?: Match}) => {
@@ -41,11 +41,5 @@ export const Headline = ({item, match}: {item: Item; match?: Match}) => {
 
 const styles = StyleSheet.create({
   words: {padding: space.lg, paddingTop: space.md, gap: space.sm},
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    rowGap: space.xs,
-  },
+  line: wrappingRowStyle,
 });

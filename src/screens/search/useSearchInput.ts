@@ -1,6 +1,6 @@
-import {criteriaOf, keywordSchema} from '@hayamimi/core';
+import {BLANK_DRAFT, criteriaOf, keywordSchema} from '@hayamimi/core';
 import {useState} from 'react';
-import {BLANK_DRAFT, wordProblem} from '../../components/criteria/conditionForm';
+import {wordProblem} from '../../components/criteria/conditionForm';
 import {restartSearch, type SearchCriteria} from '../../components/items/useSearch';
 import {rememberSearch} from '../../stores/recentSearches';
 
