@@ -67,8 +67,8 @@ test('an auction alerts once as new and once as ending, and an extension only mo
 });
 
 test('an auction that is bid up to priceMin gets an ending alert', async () => {
-  const user = await hunter('yashica', {priceMin: 3000, auctionMaxPrice: null});
-  const itemId = listAuction('yashica', 12 * MINUTE, {priceJpy: 1});
+  const user = await hunter('plaubel', {priceMin: 3000, auctionMaxPrice: null});
+  const itemId = listAuction('plaubel', 12 * MINUTE, {priceJpy: 1});
   await expect.poll(() => checkOf(itemId)).toBeDefined();
   bid(itemId, 3500);
   await server.clock.advance(3 * MINUTE);

@@ -3,10 +3,9 @@ import {sql} from 'kysely';
 import {isAnyOf} from '../db/bulk';
 import type {Db} from '../db/database';
 import type {Stoppable} from '../runtime/loop';
+import {LOAD_BATCH_SIZE, selectActiveConditions} from './activeConditions';
 import {ConditionIndex} from './conditionIndex';
 import {createConditionCompiler, type WatchedCondition} from './watchedCondition';
-
-const LOAD_BATCH_SIZE = 2000;
 
 type Follower = (before: WatchedCondition | undefined, after: WatchedCondition | undefined) => void;
 
@@ -48,13 +47,11 @@ export class ConditionMirror {
     Array.from(this.index.values()).forEach(({id}) => this.replace(id, undefined));
 
     const compile = createConditionCompiler();
-    for (let after: number | undefined = 0; after !== undefined;) {
-      const rows = await this.selectActive(after)
-        .orderBy('position')
-        .limit(LOAD_BATCH_SIZE)
-        .execute();
+    let lastPosition: number | undefined = 0;
+    while (lastPosition !== undefined) {
+      const rows = await selectActiveConditions(this.db, sql`position > ${lastPosition}`);
       rows.forEach(row => this.replace(row.id, compile(row)));
-      after = rows.at(-1)?.position as number | undefined;
+      lastPosition = rows.at(-1)?.position;
     }
     this.snapshot = snapshot;
   }
@@ -75,7 +72,7 @@ export class ConditionMirror {
 
     const compile = createConditionCompiler();
     for (const batch of chunk(ids, LOAD_BATCH_SIZE)) {
-      const rows = await this.selectActive(0).where(isAnyOf('id', batch)).execute();
+      const rows = await selectActiveConditions(this.db, isAnyOf('id', batch));
       const active = new Map(rows.map(row => [row.id, compile(row)]));
       batch.forEach(id => this.replace(id, active.get(id)));
     }
@@ -88,23 +85,5 @@ export class ConditionMirror {
       this.index.add(after);
     }
     this.followers.forEach(follower => follower(before, after));
-  }
-
-  private selectActive(afterPosition: number) {
-    return this.db
-      .selectFrom('conditions')
-      .select(['id', 'position', 'keyword', 'excludeWords', 'priceMin', 'priceMax', 'conditions'])
-      .select(['category', 'marketplaces', 'auctionEndAlert', 'auctionMaxPrice'])
-      .select(['newSince', 'earlierCriteria'])
-      .select(eb =>
-        eb
-          .selectFrom('accounts')
-          .select('tier')
-          .whereRef('accounts.id', '=', 'conditions.accountId')
-          .$asScalar()
-          .as('tier'),
-      )
-      .where('active', '=', true)
-      .where('position', '>', afterPosition);
   }
 }

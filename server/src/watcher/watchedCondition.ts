@@ -22,9 +22,9 @@ export interface WatchedCondition extends Matcher {
   earlier: readonly (Matcher & {until: number})[];
 }
 
-export type WatchedRow = Criteria & {tier: Tier} & Pick<
+export type WatchedRow = Criteria & {tier: Tier; newSince: number} & Pick<
     ConditionRow,
-    'id' | 'auctionEndAlert' | 'auctionMaxPrice' | 'newSince' | 'earlierCriteria'
+    'id' | 'auctionEndAlert' | 'auctionMaxPrice' | 'earlierCriteria'
   >;
 
 const NO_EDITS: WatchedCondition['earlier'] = [];
@@ -51,7 +51,7 @@ export function createConditionCompiler(): (row: WatchedRow) => WatchedCondition
     tier: row.tier === 'pro' ? 'pro' : 'free',
     auctionEndAlert: row.auctionEndAlert,
     auctionMaxPrice: row.auctionMaxPrice,
-    newSince: row.newSince.getTime(),
+    newSince: row.newSince,
     earlier:
       row.earlierCriteria.length === 0
         ? NO_EDITS
