@@ -8,7 +8,7 @@ import {publish} from '../live/publish';
 import {claimAlerts, type ClaimedAlert} from './claimAlerts';
 import {retryAt, type Outbox} from './delivery';
 import {payloadFor} from './payloads';
-import {fateOf, type Fate} from './triage';
+import {chooseAlertAction, type AlertAction} from './triage';
 import {updateAlerts} from './updateAlerts';
 
 const MOST_SEPARATE_PUSHES = 5;
@@ -31,14 +31,13 @@ export function createAlertOutbox({
       if (claimed.length === 0) {
         return null;
       }
-      const byAccount = groupBy(claimed, alert => alert.accountId);
-      const byFate: Partial<Record<Fate, ClaimedAlert[]>> = groupBy(claimed, alert =>
-        fateOf(alert, byAccount[alert.accountId]!, now),
+      const alertsByAction: Partial<Record<AlertAction, ClaimedAlert[]>> = groupBy(claimed, alert =>
+        chooseAlertAction(alert, now),
       );
-      const {push = [], feedOnly = [], reprice = [], yield: yielding = []} = byFate;
+      const {push = [], feedOnly = [], reprice = [], defer = []} = alertsByAction;
 
       await updateAlerts(tx, feedOnly, () => ({dueAt: null, settled: true}));
-      await updateAlerts(tx, yielding, () => ({dueAt: new Date(now + SECOND)}));
+      await updateAlerts(tx, defer, () => ({dueAt: new Date(now + SECOND)}));
       await awaitFreshPrice(tx, reprice, () => new Date(now));
       const unpushed = uniq([...feedOnly, ...reprice].map(alert => alert.accountId));
       await publish(

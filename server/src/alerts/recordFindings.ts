@@ -4,6 +4,11 @@ import type {Db} from '../db/database';
 import {signal} from '../db/signals';
 import type {Finding} from '../watcher/assess';
 
+// A name-based UUID. An alert found again after a restore keeps its id, so phones drop the repeat.
+const ALERT_ID = sql`overlay(
+  overlay(md5(account_id::text || kind || item_id) placing '3' from 13) placing '8' from 17
+)::uuid`;
+
 /** Turns findings into matches and alerts. Their keys make it safe to record one again. */
 export async function recordFindings(
   tx: Db,
@@ -33,8 +38,8 @@ export async function recordFindings(
       join accounts on accounts.id = account_id
       for key share of accounts for share of conditions
     ), alerted as (
-      insert into alerts (item_id, kind, account_id, found_at, scheduled_for, due_at, priced_at)
-      select item_id, kind, account_id, ${at}, scheduled_for, scheduled_for, ${at}
+      insert into alerts (id, item_id, kind, account_id, found_at, scheduled_for, due_at, priced_at)
+      select ${ALERT_ID}, item_id, kind, account_id, ${at}, scheduled_for, scheduled_for, ${at}
       from found
       group by item_id, kind, account_id, scheduled_for
       order by min(place)

@@ -2,33 +2,30 @@ import {DAY, SECOND} from '@hayamimi/core';
 import {isOnSale} from '../items/items';
 import type {ClaimedAlert} from './claimAlerts';
 
-const PRICE_TRUSTED_FOR_MS = 15 * SECOND;
-// By then the feed has long shown it, and a push would only mislead.
-const PUSH_WORTHWHILE_FOR_MS = DAY;
+const MAX_PRICE_AGE_MS = 15 * SECOND;
+// After this delay the feed has long shown the alert, and a push would misrepresent it as new.
+const MAX_PUSH_DELAY_MS = DAY;
 
 /**
- * - `feedOnly`: it gets its row and no push.
- * - `reprice`: it waits for the auction's page to be read again.
- * - `yield`: it waits to see whether the same auction's ending push goes out.
+ * - `feedOnly`: the alert gets its feed row and no push.
+ * - `reprice`: it waits until the auction's page has been read again.
+ * - `defer`: it waits for the result of the same auction's ending push.
  */
-export type Fate = 'push' | 'feedOnly' | 'reprice' | 'yield';
+export type AlertAction = 'push' | 'feedOnly' | 'reprice' | 'defer';
 
-/** `together` are the account's alerts that fell due with this one. */
-export function fateOf(alert: ClaimedAlert, together: readonly ClaimedAlert[], now: number): Fate {
-  const isWanted =
+export function chooseAlertAction(alert: ClaimedAlert, now: number): AlertAction {
+  const isPushAllowed =
     alert.notifications.enabled &&
     alert.conditions?.some(({active}) => active) &&
-    now - alert.scheduledFor.getTime() < PUSH_WORTHWHILE_FOR_MS;
-  if (!isWanted || !isOnSale(alert, now)) {
+    now - alert.scheduledFor.getTime() < MAX_PUSH_DELAY_MS;
+  if (!isPushAllowed || !isOnSale(alert, now)) {
     return 'feedOnly';
   }
   if (alert.kind === 'auction_ending') {
-    return now - alert.pricedAt.getTime() <= PRICE_TRUSTED_FOR_MS ? 'push' : 'reprice';
+    return now - alert.pricedAt.getTime() <= MAX_PRICE_AGE_MS ? 'push' : 'reprice';
   }
-  if (alert.hadEndingPush) {
+  if (alert.endingPushState === 'sent') {
     return 'feedOnly';
   }
-  const isEnding = (other: ClaimedAlert) =>
-    other.kind !== alert.kind && other.itemId === alert.itemId;
-  return alert.format === 'auction' && together.some(isEnding) ? 'yield' : 'push';
+  return alert.endingPushState === 'pending' ? 'defer' : 'push';
 }

@@ -197,7 +197,7 @@ create table alerts (
 );
 create index on alerts (account_id, scheduled_for, position);
 create index on alerts (due_at) where due_at is not null;
-create index on alerts (account_id, due_at) where due_at is not null;
+create index on alerts (account_id) where not settled;
 create index on alerts (found_at);
 
 -- The conditions behind each alert. A match outlives its condition, hidden, so that undoing a
