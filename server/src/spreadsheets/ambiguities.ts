@@ -1,4 +1,4 @@
-import {parseTypedYen, STANDARD_CSV_FIELDS, type DraftField} from '@hayamimi/core';
+import {MAX_PRICE, parseTypedYen, STANDARD_CSV_FIELDS, type DraftField} from '@hayamimi/core';
 import type {SheetRecord} from './records';
 import {simplify} from './vocabulary';
 import type {ImportWording} from './wording';
@@ -16,6 +16,17 @@ const TOTAL_LABEL = /^(?:(?:grand)?totals?|sum|合計|総計):?$/;
 const PRICE_FIELDS = ['priceMin', 'priceMax', 'auctionMaxPrice'] as const;
 // Two cells that are implausible apart: a price under 100 yen, or a number with a leading zero.
 const SPLIT_PRICE = /^\D?(?:[1-9]\d?,\d{3}|\d{3},0\d\d)円?$/;
+
+function looksLikePrice(cell: string): boolean {
+  const amount = Number(parseTypedYen(cell));
+  return amount >= LOWEST_LIKELY_PRICE && amount <= MAX_PRICE;
+}
+
+/** The first record is not tested, because it can be the column's heading. */
+function isPriceColumn([first, ...rest]: SheetRecord[]): boolean {
+  const isLonePrice = ({cells}: SheetRecord) => cells.length === 1 && looksLikePrice(cells[0]!);
+  return first?.cells.length === 1 && rest.length > 1 && rest.every(isLonePrice);
+}
 
 function isTotal({cells}: SheetRecord): boolean {
   const [label = '', ...sums] = cells.filter(Boolean);
@@ -37,7 +48,7 @@ function findSplitPrice({cells}: SheetRecord, {header, columns}: Table): string 
   const isWiderThanHeader = header !== undefined && cells.length > header.cells.length;
   return PRICE_FIELDS.map(field => columns.indexOf(field))
     .filter(index => index >= 0 && (isWiderThanHeader || columns[index + 1] === undefined))
-    .map(index => cells.slice(index, index + 2).join(','))
+    .map(index => [cells[index], cells[index + 1]].join(','))
     .find(text => SPLIT_PRICE.test(text));
 }
 
@@ -45,17 +56,21 @@ function findSplitPrice({cells}: SheetRecord, {header, columns}: Table): string 
 export function createAmbiguityCheck(table: Table, words: ImportWording) {
   const {header, body, columns, delimiter} = table;
   const titles = findTitles(body);
+  const hasOnlyPrices = isPriceColumn(body);
 
   function checkWithoutHeader(record: SheetRecord): string | undefined {
     const {cells} = record;
     const second = cells[1];
+    if (hasOnlyPrices) {
+      return words.ambiguousNumbers;
+    }
     if (titles.has(record)) {
       return words.ambiguousTitle;
     }
     if (!second || cells.length >= STANDARD_CSV_FIELDS.length) {
       return undefined;
     }
-    if (Number(parseTypedYen(second)) >= LOWEST_LIKELY_PRICE) {
+    if (looksLikePrice(second)) {
       return words.ambiguousPrice(second);
     }
     return cells.length === 2 && delimiter !== '\t' ? words.ambiguousSeparator : undefined;

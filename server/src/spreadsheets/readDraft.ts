@@ -25,6 +25,7 @@ import {IMPORT_WORDING, type ImportWording} from './wording';
 type ChoiceField = keyof ImportWording['kinds'];
 
 const ROUNDED_NUMBER = /^\d(?:\.\d+)?E\+\d\d$/;
+const SCIENTIFIC_NOTATION = /^\d\.(\d+)E\+(\d\d)$/i;
 const PROBLEMS_OF_ONE_PRICE = ['price_invalid', 'price_out_of_range'];
 
 // A line break inside a cell separates entries too.
@@ -43,8 +44,19 @@ const PLACEHOLDER_TESTS: Partial<Record<DraftField, (cell: string) => boolean>> 
 
 /** Splits `A/D` or `good; like new`, at the first separator that leaves only known values. */
 function splitChoices(entry: string, known: Vocabulary<unknown>): string[] {
-  const candidates = [[entry], entry.split(/[/／;；・+&]/), entry.split(/\s+/), [...entry]];
+  const candidates = [
+    [entry],
+    entry.split(/[/／;；・+&]/),
+    entry.split(/\s+/),
+    [...new Set(entry)],
+  ];
   return candidates.find(parts => parts.every(part => known.find(part) !== undefined)) ?? [entry];
+}
+
+/** Accepts scientific notation only with every digit: `1.28E+04` may be a rounded 12,750. */
+function parsePrice(cell: string): number | null {
+  const [, decimals, exponent] = SCIENTIFIC_NOTATION.exec(cell) ?? [];
+  return decimals?.length === Number(exponent) ? Number(cell) : parseTypedYen(cell);
 }
 
 /** Reads one row's cells as a condition, or gives every reason why it is not one. */
@@ -70,7 +82,7 @@ export function readDraft(
     if (unknown.length > 0) {
       cellCauses.push(words.unknownValue(words.kinds[field], unknown.join('|'), known.valid));
     }
-    return typed.flatMap(word => known.find(word) ?? []);
+    return [...new Set(typed.flatMap(word => known.find(word) ?? []))];
   }
 
   function readChoices<Value>(field: ChoiceField, known: Vocabulary<Value>): Value[] {
@@ -101,14 +113,14 @@ export function readDraft(
   const parsed = conditionDraftSchema.safeParse({
     keyword: readText('keyword'),
     excludeWords: splitCell(readText('excludeWords')),
-    priceMin: parseTypedYen(getCell('priceMin')),
-    priceMax: parseTypedYen(getCell('priceMax')),
+    priceMin: parsePrice(getCell('priceMin')),
+    priceMax: parsePrice(getCell('priceMax')),
     conditions: readChoices('conditions', itemConditions),
     category: readChoice('category', categories),
     marketplaces: markets.length > 0 ? markets : MARKETPLACE_IDS,
     active: readChoice('active', switches),
     auctionEndAlert: readChoice('auctionEndAlert', switches),
-    auctionMaxPrice: parseTypedYen(getCell('auctionMaxPrice')),
+    auctionMaxPrice: parsePrice(getCell('auctionMaxPrice')),
   });
   if (parsed.success && cellCauses.length === 0) {
     return {draft: parsed.data};

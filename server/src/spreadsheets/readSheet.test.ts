@@ -72,6 +72,7 @@ describe('the same three conditions', () => {
     ['marketplaces joined by spaces', clean.replace('A|D', 'A D')],
     ['marketplace letters with no separator', clean.replace('A|D', 'AD')],
     ['placeholders for blanks', clean.replace(',,,12800,,,A|B|C|D', ',-,なし,12800,Any,–,all')],
+    ['exact scientific notation', clean.replace('12800', '1.2800E+04')],
   ])('are read from %s', (_name, content) => {
     expect(read(content).errors).toEqual([]);
     expect(draftsOf(content)).toEqual(THREE);
@@ -113,6 +114,17 @@ test('a price beside a number in an ignored column is read', () => {
   expect(draftsOf('keyword,max,stock\nlens,500,120')).toMatchObject([{priceMax: 500}]);
 });
 
+test('a quoted price with a comma is read in the last column', () => {
+  expect(draftsOf('keyword,max\nlens,"4,500"')).toMatchObject([{priceMax: 4500}]);
+});
+
+test('a lone column of prices is not imported as keywords', () => {
+  expect(read('max\n4500\n12800')).toMatchObject({
+    rows: [],
+    errors: [1, 2, 3].map(line => error(line, /column of prices/)),
+  });
+});
+
 test('a plain list is one keyword a line', () => {
   expect(draftsOf('lens\n12" single').map(draft => draft.keyword)).toEqual(['lens', '12" single']);
 });
@@ -143,6 +155,7 @@ test.each([
   ['keyword,"max\nlens,5', 1, /not closed.*up to line 2/],
   ['keyword,active\nlens,maybe', 2, /“maybe”.*true, false/],
   ['keyword,max\n4.90237E+12,5', 2, /rounded/],
+  ['keyword,max\nlens,1.28E+04', 2, /max “1.28E\+04”.*whole yen/],
   ['Leica M6, black', 1, /one keyword or two cells/],
   ['lens\t1000\t5000', 1, /“1000” looks like a price/],
 ])('%j is refused, not guessed at', (content, line, cause) => {

@@ -23,6 +23,8 @@ const en = {
   ambiguousTitle: 'This looks like a title, not a condition. If it is a keyword, add a header row.',
   ambiguousTotal:
     'This looks like a row of totals. If it is a keyword, move it above the last row.',
+  ambiguousNumbers:
+    'This looks like a column of prices with no keywords. If the numbers are keywords, add the header “keyword” above them.',
   ambiguousPrice: (value: string) =>
     `${quoted(value)} looks like a price, but without a header the second column holds excluded words. Add a header row, such as keyword and max.`,
   roundedNumber: (value: string) =>
@@ -63,6 +65,8 @@ const ja: ImportWording = {
     '1つのキーワードか2つのセルか判断できません。見出し行を付けるか、キーワードを引用符で囲んでください。',
   ambiguousTitle: '条件ではなく表題のようです。キーワードの場合は見出し行を付けてください。',
   ambiguousTotal: '合計行のようです。キーワードの場合は最終行より上に移動してください。',
+  ambiguousNumbers:
+    'キーワードのない価格の列のようです。数字がキーワードの場合は、先頭に見出し「keyword」を付けてください。',
   ambiguousPrice: value =>
     `${bracketed(value)}は価格のようですが、見出し行がない場合、2列目は除外ワードです。keyword、max などの見出し行を付けてください。`,
   roundedNumber: value =>
