@@ -33,7 +33,7 @@
 .row {
   display: grid;
   grid-template-columns:
-    [select] 40px [active] 56px [keyword] minmax(178px, 3.4fr) [excluded] minmax(104px, 2.8fr)
+    [select] 40px [active] 56px [keyword] minmax(174px, 3.4fr) [excluded] minmax(108px, 2.8fr)
     [min] minmax(88px, 1fr) [max] minmax(88px, 1fr) [item-condition] minmax(134px, 2fr)
     [category] minmax(146px, 1.6fr) [marketplaces] minmax(106px, 1.2fr)
     [auction-alert] minmax(88px, 1fr)

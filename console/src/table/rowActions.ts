@@ -1,4 +1,4 @@
-import {MARKETPLACE_IDS} from '@hayamimi/core';
+import {BLANK_DRAFT} from '@hayamimi/core';
 import {v4 as newId} from 'uuid';
 import {creation, removal, revision, type Row} from '../conditions/changes';
 import {makeEdit} from '../conditions/history';
@@ -6,20 +6,7 @@ import {moveCursor, useCursor} from './cursor';
 import {clearFilters, selectOnly} from './view';
 
 export function addRow() {
-  const row: Row = {
-    id: newId(),
-    keyword: '',
-    excludeWords: [],
-    priceMin: null,
-    priceMax: null,
-    conditions: [],
-    category: null,
-    marketplaces: [...MARKETPLACE_IDS],
-    auctionEndAlert: false,
-    auctionMaxPrice: null,
-    active: true,
-    lastMatchAt: null,
-  };
+  const row: Row = {...BLANK_DRAFT, id: newId(), lastMatchAt: null};
   if (moveCursor({id: row.id, column: 'keyword'})) {
     clearFilters();
     useCursor.setState({editing: {row, text: '', isNew: true}});
