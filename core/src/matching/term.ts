@@ -58,36 +58,45 @@ export function containsTerm(
   term: Term,
   siblings: readonly Term[] = NONE,
 ): boolean {
-  for (
-    let at = title.text.indexOf(term.text);
-    at >= 0;
-    at = title.text.indexOf(term.text, at + 1)
-  ) {
-    if (fitsAt(title, term, siblings, at)) {
+  let index = title.text.indexOf(term.text);
+  while (index >= 0) {
+    if (
+      satisfiesEdgeRule(title, term, siblings, index, 'start') &&
+      satisfiesEdgeRule(title, term, siblings, index, 'end')
+    ) {
       return true;
     }
+    index = title.text.indexOf(term.text, index + 1);
   }
   return false;
 }
 
-function fitsAt(title: FoldedText, term: Term, siblings: readonly Term[], start: number): boolean {
-  const end = start + term.text.length;
-  const fits = (rule: EdgeRule, position: number, adjoins: (sibling: Term) => boolean) => {
-    if (rule === 'never' || title.gaps[position] !== Gap.none) {
-      return true;
-    }
-    if (rule === 'always' || crossesSeparator(title, term, start)) {
-      return false;
-    }
-    return (
-      rule === 'whenCrossing' ||
-      siblings.some(sibling => sibling.text !== term.text && adjoins(sibling))
+/** Whether the occurrence of `term` at `startIndex` satisfies the edge rule of one of its sides. */
+function satisfiesEdgeRule(
+  title: FoldedText,
+  term: Term,
+  siblings: readonly Term[],
+  startIndex: number,
+  side: 'start' | 'end',
+): boolean {
+  const rule = term[side];
+  const edgeIndex = side === 'start' ? startIndex : startIndex + term.text.length;
+  if (rule === 'never' || title.gaps[edgeIndex] !== Gap.none) {
+    return true;
+  }
+  if (rule === 'always' || crossesSeparator(title, term, startIndex)) {
+    return false;
+  }
+  if (rule === 'whenCrossing') {
+    return true;
+  }
+  return siblings
+    .filter(({text}) => text !== term.text)
+    .some(({text}) =>
+      side === 'start'
+        ? title.text.endsWith(text, edgeIndex)
+        : title.text.startsWith(text, edgeIndex),
     );
-  };
-  return (
-    fits(term.start, start, sibling => title.text.endsWith(sibling.text, start)) &&
-    fits(term.end, end, sibling => title.text.startsWith(sibling.text, end))
-  );
 }
 
 function crossesSeparator(title: FoldedText, term: Term, start: number): boolean {

@@ -8,8 +8,14 @@ test('storage is pruned on schedule, keeping what alerts and prices need', async
   const server = await ownTestServer();
   const {context, clock} = server;
   const user = await server.signUp('lifetime');
-  await user.save({keyword: 'camera'});
-  await user.save({keyword: 'lens', priceMax: 1, auctionEndAlert: true, auctionMaxPrice: 5000});
+  await user.save({keyword: 'camera', marketplaces: ['B']});
+  await user.save({
+    keyword: 'lens',
+    marketplaces: ['B'],
+    priceMax: 1,
+    auctionEndAlert: true,
+    auctionMaxPrice: 5000,
+  });
   server.list('B', {nativeId: 'matched', title: 'camera'});
   server.list('B', {
     nativeId: 'tracked',
@@ -52,7 +58,7 @@ test('storage is pruned on schedule, keeping what alerts and prices need', async
 test('lastMatchAt is unchanged after its match is pruned', async () => {
   const server = await ownTestServer();
   const user = await server.signUp('lifetime');
-  await user.save({keyword: 'camera'});
+  await user.save({keyword: 'camera', marketplaces: ['B']});
   server.list('B', {title: 'camera'});
   await expect.poll(() => user.feed()).toHaveLength(1);
   const [{scheduledFor}] = await user.feed();

@@ -1,37 +1,58 @@
 import type {FoldedText, Matcher} from '@hayamimi/core';
 
 const GRAM_LENGTH = 3;
-// Grams are hashed below this prime. A collision only adds a candidate, which the rule rejects.
+// Grams are hashed below this prime. A collision only adds a candidate, which `judge` rejects.
 const GRAM_SLOTS = 4_194_301;
 const GRAM_MULTIPLIER = 251;
-// Roughly how many more titles hold a gram for each character that it is shorter.
-const SHORT_GRAM_PENALTY = 30;
+// Roughly how many more titles contain a gram for each character that it is shorter.
+const SHORT_GRAM_PENALTY = 8;
+const TITLE_FILTER_SLOTS = 8192;
 
 const extendGram = (gram: number, code: number) => (gram * GRAM_MULTIPLIER + code) % GRAM_SLOTS;
 
-/** Visits each term's longest grams. A title that holds the term holds every one of them. */
+/** Visits each term's longest grams. A title that contains the term contains all of them. */
 function forEachGram({terms}: Matcher, visit: (gram: number, length: number) => void) {
   for (const {text} of terms) {
     const length = Math.min(GRAM_LENGTH, text.length);
     for (let start = 0; start + length <= text.length; start++) {
       let gram = 0;
-      for (let at = start; at < start + length; at++) {
-        gram = extendGram(gram, text.charCodeAt(at));
+      for (let index = start; index < start + length; index++) {
+        gram = extendGram(gram, text.charCodeAt(index));
       }
       visit(gram, length);
     }
   }
 }
 
+function listTitleGrams({text}: FoldedText): number[] {
+  const grams: number[] = [];
+  for (let start = 0; start < text.length; start++) {
+    let gram = 0;
+    for (let index = start; index < Math.min(start + GRAM_LENGTH, text.length); index++) {
+      gram = extendGram(gram, text.charCodeAt(index));
+      grams.push(gram);
+    }
+  }
+  return grams;
+}
+
+interface Bucket<Entry> {
+  entries: Entry[];
+  /** Each entry's second-rarest gram. It rejects most entries without a cache miss on the entry. */
+  secondaryGrams: number[];
+}
+
 /**
- * Files each condition under its rarest gram, so that a title meets only the conditions it could
- * match. An edit moves one entry, and nothing is ever rebuilt.
+ * Indexes each condition by its rarest gram, so that a title is compared only with the conditions
+ * it could match. An edit moves one entry, and the index is never rebuilt.
  */
 export class ConditionIndex<Entry extends Matcher & {id: string}> {
   private readonly byId = new Map<string, Entry>();
-  private readonly byGram = new Map<number, Entry[]>();
-  /** How many conditions hold each gram. What many people hunt is also what many sellers list. */
-  private readonly popularity = new Uint32Array(GRAM_SLOTS);
+  private readonly byGram = new Map<number, Bucket<Entry>>();
+  /** The number of conditions with each gram, which approximates its frequency in titles. */
+  private readonly gramCounts = new Uint32Array(GRAM_SLOTS);
+  /** A Bloom filter of the current title's grams. It is reused, and much faster than a `Set`. */
+  private readonly titleFilter = new Uint8Array(TITLE_FILTER_SLOTS);
 
   values(): Iterable<Entry> {
     return this.byId.values();
@@ -39,21 +60,23 @@ export class ConditionIndex<Entry extends Matcher & {id: string}> {
 
   /** The entry's id must not be in the index. */
   add(entry: Entry): void {
-    let rarest = 0;
-    let lowestCost = Infinity;
+    const grams: {gram: number; cost: number}[] = [];
     forEachGram(entry, (gram, length) => {
-      const cost = ++this.popularity[gram]! * SHORT_GRAM_PENALTY ** (GRAM_LENGTH - length);
-      if (cost < lowestCost) {
-        rarest = gram;
-        lowestCost = cost;
-      }
+      const count = ++this.gramCounts[gram]!;
+      grams.push({gram, cost: count * SHORT_GRAM_PENALTY ** (GRAM_LENGTH - length)});
     });
+    const [primary, secondary] = grams.sort((a, b) => a.cost - b.cost);
     this.byId.set(entry.id, entry);
-    const bucket = this.byGram.get(rarest);
+    if (!primary) {
+      return;
+    }
+    const secondaryGram = (secondary ?? primary).gram;
+    const bucket = this.byGram.get(primary.gram);
     if (bucket) {
-      bucket.push(entry);
+      bucket.entries.push(entry);
+      bucket.secondaryGrams.push(secondaryGram);
     } else {
-      this.byGram.set(rarest, [entry]);
+      this.byGram.set(primary.gram, {entries: [entry], secondaryGrams: [secondaryGram]});
     }
   }
 
@@ -62,32 +85,41 @@ export class ConditionIndex<Entry extends Matcher & {id: string}> {
     if (entry) {
       this.byId.delete(id);
       forEachGram(entry, gram => {
-        this.popularity[gram]!--;
-        const bucket = this.byGram.get(gram) ?? [];
-        const at = bucket.indexOf(entry);
-        if (at >= 0) {
-          bucket.splice(at, 1);
-        }
-        if (bucket.length === 0) {
-          this.byGram.delete(gram);
-        }
+        this.gramCounts[gram]!--;
+        this.removeFromBucket(gram, entry);
       });
     }
     return entry;
   }
 
-  /** Visits, once each, every condition whose keyword the title might hold. */
-  forEachCandidate({text}: FoldedText, visit: (entry: Entry) => void): void {
-    const visited: number[] = [];
-    for (let start = 0; start < text.length; start++) {
-      let gram = 0;
-      for (let at = start; at < Math.min(start + GRAM_LENGTH, text.length); at++) {
-        gram = extendGram(gram, text.charCodeAt(at));
-        const bucket = this.byGram.get(gram);
-        if (bucket && !visited.includes(gram)) {
-          visited.push(gram);
-          bucket.forEach(visit);
+  /** Visits, once each, every condition whose keyword the title might contain. */
+  forEachCandidate(title: FoldedText, visit: (entry: Entry) => void): void {
+    const titleFilter = this.titleFilter.fill(0);
+    const buckets: Bucket<Entry>[] = [];
+    for (const gram of listTitleGrams(title)) {
+      titleFilter[gram % TITLE_FILTER_SLOTS] = 1;
+      const bucket = this.byGram.get(gram);
+      if (bucket && !buckets.includes(bucket)) {
+        buckets.push(bucket);
+      }
+    }
+    for (const {entries, secondaryGrams} of buckets) {
+      secondaryGrams.forEach((gram, index) => {
+        if (titleFilter[gram % TITLE_FILTER_SLOTS] === 1) {
+          visit(entries[index]!);
         }
+      });
+    }
+  }
+
+  private removeFromBucket(gram: number, entry: Entry): void {
+    const bucket = this.byGram.get(gram);
+    const index = bucket?.entries.indexOf(entry) ?? -1;
+    if (bucket && index >= 0) {
+      bucket.entries.splice(index, 1);
+      bucket.secondaryGrams.splice(index, 1);
+      if (bucket.entries.length === 0) {
+        this.byGram.delete(gram);
       }
     }
   }
