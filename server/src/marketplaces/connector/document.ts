@@ -19,41 +19,58 @@ export interface DocumentFormat {
 
 const compiled = memoize((query: string) => compile(query));
 
-function jsonFragment(data: unknown): Fragment {
-  const find = (query: string): unknown[] => [search(data, compiled(query)) ?? []].flat();
-  return {
-    has: query => find(query).some(Boolean),
-    rows: query => find(query).map(jsonFragment),
-    texts: (query = '@') =>
-      find(query)
-        .filter(value => typeof value !== 'object')
-        .map(String),
-  };
+class JsonFragment implements Fragment {
+  constructor(private readonly data: unknown) {}
+
+  has(query: string): boolean {
+    return this.findValues(query).some(Boolean);
+  }
+
+  rows(query: string): Fragment[] {
+    return this.findValues(query).map(row => new JsonFragment(row));
+  }
+
+  texts(query = '@'): string[] {
+    return this.findValues(query)
+      .filter(value => typeof value !== 'object')
+      .map(String);
+  }
+
+  private findValues(query: string): unknown[] {
+    const result = search(this.data, compiled(query)) ?? [];
+    return Array.isArray(result) ? result : [result];
+  }
 }
 
-function htmlFragment($: CheerioAPI, self: Cheerio<AnyNode>): Fragment {
-  const find = (query: string) =>
-    self
-      .find(query)
-      .toArray()
-      .map(element => $(element));
-  return {
-    has: query => self.is(query) || self.find(query).length > 0,
-    rows: query => find(query).map(row => htmlFragment($, row)),
-    texts: (query, attribute) =>
-      (query ? find(query) : [self]).map(
-        found => (attribute ? found.attr(attribute) : found.text()) ?? '',
-      ),
-  };
+class HtmlFragment implements Fragment {
+  constructor(
+    private readonly $: CheerioAPI,
+    private readonly selection: Cheerio<AnyNode>,
+  ) {}
+
+  has(query: string): boolean {
+    return this.selection.is(query) || this.selection.find(query).length > 0;
+  }
+
+  rows(query: string): Fragment[] {
+    return Array.from(this.selection.find(query), row => new HtmlFragment(this.$, this.$(row)));
+  }
+
+  texts(query?: string, attribute?: string): string[] {
+    const matches = query ? this.selection.find(query) : this.selection;
+    // Creating a selection is slow, and nearly every field has one match.
+    const selections = matches.length === 1 ? [matches] : Array.from(matches, node => this.$(node));
+    return selections.map(match => (attribute ? match.attr(attribute) : match.text()) ?? '');
+  }
 }
 
 /** Throws when the text is not in the format. */
 export function parseDocument(text: string, {format, embeddedIn}: DocumentFormat): Fragment {
   if (format === 'json') {
-    return jsonFragment(JSON.parse(embeddedIn ? load(text)(embeddedIn).first().text() : text));
+    return new JsonFragment(JSON.parse(embeddedIn ? load(text)(embeddedIn).first().text() : text));
   }
   const $ = load(text);
-  return htmlFragment($, $.root());
+  return new HtmlFragment($, $.root());
 }
 
 export function isValidQuery(query: string, format: DocumentFormat['format']): boolean {
