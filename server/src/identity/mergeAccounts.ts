@@ -45,26 +45,31 @@ export async function mergeAccounts(
   await reconnectSockets(tx, droppedId);
 }
 
-/** Where both accounts matched one item, the two alerts become one, and it is not pushed twice. */
+/**
+ * Where both accounts matched one item, the two alerts become one, so it is not pushed twice.
+ * The planner underestimates a large account's rows and would make a self-join of `alerts`
+ * quadratic, so no statement has one.
+ */
 async function moveAlerts(tx: Db, keptId: string, droppedId: string) {
   await sql`
     update alerts set account_id = ${keptId}
-    where account_id = ${droppedId} and not exists (
-      select from alerts kept
-      where (kept.item_id, kept.kind, kept.account_id) = (alerts.item_id, alerts.kind, ${keptId})
-    )`.execute(tx);
+    where account_id = ${droppedId}
+      and (item_id, kind) not in (select item_id, kind from alerts where account_id = ${keptId})`.execute(
+    tx,
+  );
   await sql`
     insert into matches (item_id, kind, account_id, condition_id, scheduled_for)
     select item_id, kind, ${keptId}, condition_id, matches.scheduled_for
     from alerts join matches using (item_id, kind, account_id)
     where account_id = ${droppedId}
     on conflict do nothing`.execute(tx);
+  // Every row conflicts, so this is an update by primary key.
   await sql`
-    update alerts
-    set settled = true, due_at = null, notified_at = dropped.notified_at,
-        scheduled_for = dropped.scheduled_for
-    from alerts dropped
-    where dropped.account_id = ${droppedId} and dropped.settled and not alerts.settled
-      and (alerts.item_id, alerts.kind, alerts.account_id)
-        = (dropped.item_id, dropped.kind, ${keptId})`.execute(tx);
+    insert into alerts (item_id, kind, account_id, found_at, priced_at, scheduled_for, notified_at)
+    select item_id, kind, ${keptId}, found_at, priced_at, scheduled_for, notified_at
+    from alerts where account_id = ${droppedId} and settled
+    on conflict (item_id, kind, account_id) do update
+    set settled = true, due_at = null,
+      notified_at = excluded.notified_at, scheduled_for = excluded.scheduled_for
+    where not alerts.settled`.execute(tx);
 }
