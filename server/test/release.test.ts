@@ -129,6 +129,15 @@ test('SIGTERM completes a request in flight on a keep-alive connection, then exi
   expect(await exit).toEqual([0, null]);
 });
 
+test("the console's script is compressed and cached permanently", async () => {
+  const {url} = await serve({ROLE: 'api'});
+  const [scriptPath] = (await (await fetch(url)).text()).match(/\/assets\/[^"]+\.js/);
+  const response = await fetch(url + scriptPath);
+  expect(await response.text()).toContain('Hayamimi');
+  expect(response.headers.get('content-encoding')).toBe('gzip');
+  expect(response.headers.get('cache-control')).toContain('immutable');
+});
+
 test('a request through a proxy that TRUST_PROXY does not list logs a warning', async () => {
   const {url, log} = await serve({ROLE: 'api'});
   await fetch(`${url}/v1/capabilities`, {headers: {'x-forwarded-for': '192.0.2.1'}});

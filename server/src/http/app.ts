@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
@@ -6,6 +7,7 @@ import {ApiError, SECOND} from '@hayamimi/core';
 import Fastify, {type FastifyBaseLogger, type FastifyInstance} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import {sql} from 'kysely';
+import {join} from 'node:path';
 import type {Context} from '../context';
 import {authenticate} from './authenticate';
 import {drainConnectionsOnClose} from './drain';
@@ -60,6 +62,7 @@ async function serveProduct(app: FastifyInstance, context: Context, options: App
   warnOfUntrustedProxy(app);
 
   await app.register(helmet, securityHeaders);
+  await app.register(compress, {encodings: ['gzip'], globalDecompression: false});
   await app.register(cookie);
   await app.register(websocket, {
     options: {maxPayload: MAX_SOCKET_MESSAGE_BYTES},
@@ -74,6 +77,19 @@ async function serveProduct(app: FastifyInstance, context: Context, options: App
     await app.register(async scope => routes(scope, context));
   }
   if (options.consoleDirectory) {
-    await app.register(serveStatic, {root: options.consoleDirectory, wildcard: false});
+    await serveConsole(app, options.consoleDirectory);
   }
+}
+
+async function serveConsole(app: FastifyInstance, consoleDirectory: string) {
+  await app.register(serveStatic, {
+    root: consoleDirectory,
+    wildcard: false,
+    setHeaders(reply, filePath) {
+      // Vite puts a content hash in the name of every file in this directory.
+      if (filePath.startsWith(join(consoleDirectory, 'assets'))) {
+        reply.header('cache-control', 'public, max-age=31536000, immutable');
+      }
+    },
+  });
 }
