@@ -146,9 +146,8 @@ export const conditionWriteSchema = z
   .object({...draftFields, version: versionSchema})
   .check(...criteriaChecks);
 
-export const conditionSchema = z.object({
-  id: z.guid(),
-  accountId: z.guid(),
+/** Checks types only, so a validation rule that is tightened later cannot reject a stored draft. */
+export const storedDraftSchema = z.object({
   keyword: z.string(),
   excludeWords: z.array(z.string()),
   priceMin: z.int().nullable(),
@@ -159,6 +158,12 @@ export const conditionSchema = z.object({
   auctionEndAlert: z.boolean(),
   auctionMaxPrice: z.int().nullable(),
   active: z.boolean(),
+});
+
+export const conditionSchema = z.object({
+  id: z.guid(),
+  accountId: z.guid(),
+  ...storedDraftSchema.shape,
   lastMatchAt: isoTimeSchema.nullable(),
   createdAt: isoTimeSchema,
   updatedAt: isoTimeSchema,

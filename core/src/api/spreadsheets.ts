@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {conditionSchema, type ConditionDraft} from '../condition';
+import {storedDraftSchema, type ConditionDraft} from '../condition';
 import {MAX_IMPORT_ROWS} from '../limits';
 import {endpoint} from './endpoint';
 import {queryList, queryNumber} from './query';
@@ -33,22 +33,13 @@ export const pickFields = (
   fields: readonly DraftField[],
 ): Partial<ConditionDraft> => Object.fromEntries(fields.map(field => [field, draft[field]]));
 
-const draftSchema = conditionSchema.omit({
-  id: true,
-  accountId: true,
-  lastMatchAt: true,
-  createdAt: true,
-  updatedAt: true,
-  version: true,
-});
-
 const importRowSchema = z.object({
   line: z.int(),
   action: z.enum(['add', 'update', 'skip']),
   /** The condition as it is after the import. */
-  draft: draftSchema,
+  draft: storedDraftSchema,
   /** The stored condition that the row updates, or would have if it were not added instead. */
-  before: draftSchema.nullable(),
+  before: storedDraftSchema.nullable(),
   /** It is added although a stored condition or an earlier row has its keyword. */
   keywordExists: z.boolean(),
   /** It asks to be active, but the plan's limit is reached. */

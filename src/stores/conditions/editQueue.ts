@@ -1,17 +1,7 @@
-import {conditionSchema} from '@hayamimi/core';
+import {storedDraftSchema} from '@hayamimi/core';
 import {z} from 'zod';
 import {createStoredStore} from '../createStoredStore';
 import {resetWithSession} from '../session';
-
-// Shape only: a rule that a later release tightens must not make a stored edit unreadable.
-const storedDraftSchema = conditionSchema.omit({
-  id: true,
-  accountId: true,
-  lastMatchAt: true,
-  createdAt: true,
-  updatedAt: true,
-  version: true,
-});
 
 const changeSchema = z.object({
   conditionId: z.string(),
