@@ -47,7 +47,7 @@ export const AllMarketplacesBadge = () => {
 };
 
 const useStyles = themedStyles(colors => ({
-  badge: pillStyle,
+  badge: {...pillStyle, backgroundColor: colors.fill},
   delayed: {backgroundColor: colors.warningSoft},
   dot: {width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.outline},
   dots: {flexDirection: 'row', gap: 1},

@@ -1,6 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import App from '../../App';
+import {queryClient} from '../services/queryClient';
 import {settled} from './phone';
 
 /** Runs a step, then lets its requests finish and the lists draw. */
@@ -20,6 +21,7 @@ export async function renderApp(services) {
     close() {}
   };
   AppState.addEventListener.mockClear();
+  queryClient.clear();
   render(<App services={services} />);
   await step();
 }

@@ -3,6 +3,14 @@ import {startBackend} from '../../test/backend';
 import {startPhone} from '../../test/phone';
 import {pressText, renderApp, step} from '../../test/renderApp';
 
+const LIFETIME_PLAN = {id: 'lifetime', price: 100, displayPrice: '¥100', trialDays: null};
+
+async function openPaywall(billing) {
+  await renderApp({...(await startPhone()).services, billing});
+  await pressText('Settings');
+  await pressText('Upgrade to Pro');
+}
+
 async function openSettings(billing, account = {}) {
   Object.assign(startBackend().account, account);
   const {services} = await startPhone();
@@ -42,20 +50,29 @@ test('a paid purchase that the server failed to record is sent again without use
   backend.failingRoutes = ['post purchases'];
   let entitlement = null;
   const billing = {
-    getPlans: async () => [{id: 'lifetime', price: 100, displayPrice: '¥100', trialDays: null}],
+    getPlans: async () => [LIFETIME_PLAN],
     getEntitlement: async () => entitlement,
     async purchase(planId) {
       entitlement = {planId, receipt: 'receipt-1'};
       return {status: 'purchased', entitlement};
     },
   };
-  await renderApp({...(await startPhone()).services, billing});
-  await pressText('Settings');
-  await pressText('Upgrade to Pro');
+  await openPaywall(billing);
   await pressText(/^Buy/);
   expect(backend.account.tier).toBe('free');
 
   backend.failingRoutes = [];
   await step(() => jest.advanceTimersByTimeAsync(10_000));
   expect(backend.account.tier).toBe('pro');
+});
+
+test('plans that the store failed to give can be requested again', async () => {
+  startBackend().capabilities.purchases = true;
+  const getPlans = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('Store unavailable'))
+    .mockResolvedValue([LIFETIME_PLAN]);
+  await openPaywall({getPlans, getEntitlement: async () => null});
+  await pressText('Try again');
+  expect(screen.getByText('¥100')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import {refreshAll} from '../../sync/refreshAll';
 import {startBackend} from '../../test/backend';
 import {aCondition, aMatch, anItem, idOf, several} from '../../test/examples';
 import {startPhone} from '../../test/phone';
-import {pressText, renderApp, resumeFromBackground, step} from '../../test/renderApp';
+import {pressLabel, pressText, renderApp, resumeFromBackground, step} from '../../test/renderApp';
 
 jest.mock('../../components/Card', () => {
   const actual = jest.requireActual('../../components/Card');
@@ -89,4 +89,10 @@ test('a screen that crashes is reported under the account, and can be tried agai
 
   await step(() => fireEvent.press(screen.getByRole('button', {name: 'Try again'})));
   expect(screen.getByText('Film camera no. 6')).toBeOnTheScreen();
+});
+
+test('an empty Favourites list leads to Search', async () => {
+  await pressLabel('Favourites');
+  await pressText('Search for items');
+  expect(screen.getByText('Four marketplaces, one search')).toBeOnTheScreen();
 });
