@@ -11,7 +11,7 @@ export const staleContent: Tour = async setting => {
     {...third, priceJpy: null, imageUrl: null},
   ]);
   const {phone, press, tab, type, stop, stopLoadingAndFailed, failRequests, restartWithout} =
-    await startGuide(setting, {account, storage});
+    await startGuide(setting, {account, storage, hideBanners: true});
 
   await itemCards(phone).first().waitFor();
   await failRequests(/v1\/(items|matches)/);

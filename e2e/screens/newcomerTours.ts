@@ -1,4 +1,5 @@
-import {button, search} from '../app/steps';
+import {expect} from '@playwright/test';
+import {button, field, search} from '../app/steps';
 import {startGuide, type Tour} from './guide';
 
 export const firstLaunch: Tour = async setting => {
@@ -30,6 +31,7 @@ export const firstLaunch: Tour = async setting => {
   await type('criteria.priceMin', '30000');
   await type('criteria.priceMax', '9000');
   await press('common.save');
+  await expect(field(phone, t('editor.keyword'))).toBeInViewport({ratio: 1});
   await stop('editor-invalid', 'core.problems.price_order');
   await press('common.back');
   await stop('editor-discard', 'editor.discardTitle');

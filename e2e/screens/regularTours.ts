@@ -19,6 +19,7 @@ export const watching: Tour = async setting => {
   const {press, tab, stop, stopAtEnd, phone} = await startGuide(setting, {
     account,
     storage,
+    hideBanners: true,
   });
   await itemCards(phone).first().waitFor();
   await stop('feed');
@@ -52,7 +53,7 @@ export const trouble: Tour = async setting => {
       auctionEndAlert: true,
     });
   }
-  const {press, tab, stop, stopLoadingAndFailed, restartWithout, phone} = await startGuide(
+  const {press, tab, stop, stopLoadingAndFailed, restartWithout, phone, t} = await startGuide(
     setting,
     {account},
   );
@@ -69,7 +70,11 @@ export const trouble: Tour = async setting => {
       format: 'auction',
       endsInMinutes: 9,
     });
-    await banners(phone).first().click();
+    // The ending alert is the last, so no later banner moves it during the click.
+    await banners(phone)
+      .filter({hasText: t('alerts.endsIn', {minutes: 9})})
+      .first()
+      .click();
   });
   await stop('auction', 'item.ends');
 

@@ -6,6 +6,8 @@ export interface PhoneOptions extends Partial<Pick<DeviceSettings, 'permission' 
   account?: {token: string};
   /** What the app's key-value storage holds at the start. */
   storage?: Record<string, string>;
+  /** For an account that gets alerts at random times, whose banners would intercept clicks. */
+  hideBanners?: boolean;
   language?: 'en' | 'ja';
   colorScheme?: 'light' | 'dark';
   width?: number;
@@ -32,6 +34,13 @@ export async function launchPhone(browser: Browser, previewUrl: string, options:
     timezoneId: 'Asia/Tokyo',
     storageState: {cookies: [], origins: [{origin: previewUrl, localStorage}]},
   });
+  if (options.hideBanners) {
+    await context.addInitScript(() => {
+      const styleSheet = new CSSStyleSheet();
+      styleSheet.replaceSync('.banners {display: none}');
+      document.adoptedStyleSheets.push(styleSheet);
+    });
+  }
   const page = await context.newPage();
   await page.goto(previewUrl);
   return page;

@@ -48,6 +48,11 @@ body,
   position: relative;
   min-width: 0;
   animation: banner 10s both;
+  transition: translate 0.35s cubic-bezier(0.2, 0.9, 0.3, 1.1);
+
+  @starting-style {
+    translate: 0 -140px;
+  }
 }
 
 .banner:hover,
@@ -76,11 +81,6 @@ body,
   box-shadow: 0 8px 32px rgb(0 0 0 / 26%);
   color: inherit;
   text-align: start;
-  transition: translate 0.35s cubic-bezier(0.2, 0.9, 0.3, 1.1);
-
-  @starting-style {
-    translate: 0 -140px;
-  }
 }
 
 .banner-mark {
