@@ -10,18 +10,20 @@ const TITLE_FILTER_SLOTS = 8192;
 
 const extendGram = (gram: number, code: number) => (gram * GRAM_MULTIPLIER + code) % GRAM_SLOTS;
 
-/** Visits each term's longest grams. A title that contains the term contains all of them. */
-function forEachGram({terms}: Matcher, visit: (gram: number, length: number) => void) {
-  for (const {text} of terms) {
+/** Each term's longest grams. A title that contains the term contains all of them. */
+function listKeywordGrams({terms}: Matcher) {
+  const grams = [];
+  for (const [termIndex, {text}] of terms.entries()) {
     const length = Math.min(GRAM_LENGTH, text.length);
     for (let start = 0; start + length <= text.length; start++) {
       let gram = 0;
       for (let index = start; index < start + length; index++) {
         gram = extendGram(gram, text.charCodeAt(index));
       }
-      visit(gram, length);
+      grams.push({gram, length, termIndex});
     }
   }
+  return grams;
 }
 
 function listTitleGrams({text}: FoldedText): number[] {
@@ -38,7 +40,7 @@ function listTitleGrams({text}: FoldedText): number[] {
 
 interface Bucket<Entry> {
   entries: Entry[];
-  /** Each entry's second-rarest gram. It rejects most entries without a cache miss on the entry. */
+  /** A second gram of each entry. It rejects most entries without a cache miss on the entry. */
   secondaryGrams: number[];
 }
 
@@ -60,17 +62,19 @@ export class ConditionIndex<Entry extends Matcher & {id: string}> {
 
   /** The entry's id must not be in the index. */
   add(entry: Entry): void {
-    const grams: {gram: number; cost: number}[] = [];
-    forEachGram(entry, (gram, length) => {
-      const count = ++this.gramCounts[gram]!;
-      grams.push({gram, cost: count * SHORT_GRAM_PENALTY ** (GRAM_LENGTH - length)});
-    });
-    const [primary, secondary] = grams.sort((a, b) => a.cost - b.cost);
     this.byId.set(entry.id, entry);
+    const [primary, ...others] = listKeywordGrams(entry)
+      .map(({gram, length, termIndex}) => {
+        const count = ++this.gramCounts[gram]!;
+        return {gram, termIndex, cost: count * SHORT_GRAM_PENALTY ** (GRAM_LENGTH - length)};
+      })
+      .sort((a, b) => a.cost - b.cost);
     if (!primary) {
       return;
     }
-    const secondaryGram = (secondary ?? primary).gram;
+    // Grams of one term tend to occur together, so another term's gram rejects more titles.
+    const {gram: secondaryGram} =
+      others.find(({termIndex}) => termIndex !== primary.termIndex) ?? others[0] ?? primary;
     const bucket = this.byGram.get(primary.gram);
     if (bucket) {
       bucket.entries.push(entry);
@@ -84,10 +88,10 @@ export class ConditionIndex<Entry extends Matcher & {id: string}> {
     const entry = this.byId.get(id);
     if (entry) {
       this.byId.delete(id);
-      forEachGram(entry, gram => {
+      for (const {gram} of listKeywordGrams(entry)) {
         this.gramCounts[gram]!--;
         this.removeFromBucket(gram, entry);
-      });
+      }
     }
     return entry;
   }
