@@ -55,7 +55,7 @@ export function createAlertOutbox({
 
     async settle(attempts) {
       const alerts = attempts.flatMap(({rows, result, at}) =>
-        rows.map(row => ({...row, result, at})),
+        rows.map(row => ({result, at, ...row})),
       );
       const nextTry = (alert: (typeof alerts)[number]) => retryAt(alert.attempts, alert.at);
       const [refused, done] = partition(alerts, alert => alert.result === 'refused');

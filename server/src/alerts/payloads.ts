@@ -31,7 +31,6 @@ export function payloadFor(
     return {...common, id: alert.summaryId, kind: 'summary', count: alerts.length, lowestPriceJpy};
   }
   return {
-    ...common,
     id: alert.id,
     kind: alert.kind,
     itemId: alert.itemId,
@@ -42,5 +41,6 @@ export function payloadFor(
     endsAt: toIso(alert.endsAt),
     percentBelowGoing:
       alert.tier === 'pro' ? percentBelowGoing(alert, alert.conditions ?? []) : null,
+    ...common,
   };
 }

@@ -1,6 +1,13 @@
 import {SECOND} from '@hayamimi/core';
-import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
 import {userInfo} from 'node:os';
+import {promisify} from 'node:util';
 import pg from 'pg';
 import {UsageError} from '../runtime/runMain';
 import type {Tables} from './schema';
@@ -24,6 +31,21 @@ export const connectionOptions = (url: string): pg.ClientConfig => ({
   keepAliveInitialDelayMillis: 10 * SECOND,
 });
 
+/**
+ * Queries through pg's callback API. Its promise API keeps each query's parameters and rows alive
+ * until a major GC, which doubles a busy worker's peak memory.
+ */
+function createCallbackPool(pool: pg.Pool): PostgresPool {
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = promisify(client.query.bind(client) as Function) as PostgresPoolClient['query'];
+      return {query, release: () => client.release()};
+    },
+  };
+}
+
 export async function connectDatabase(url: string, poolSize = 4): Promise<{db: Db; pool: pg.Pool}> {
   const pool = new pg.Pool({...connectionOptions(url), max: poolSize});
   // A dropped connection fails its own query. Unheard, its error event would end the process.
@@ -40,7 +62,7 @@ export async function connectDatabase(url: string, poolSize = 4): Promise<{db: D
     );
   }
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: createCallbackPool(pool)}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
   return {db, pool};

@@ -64,11 +64,12 @@ export async function storeItems(
   }
   const at = new Date(now);
   const rows = observations.map(({listing, fromPage, arriving = false}) => ({
-    ...factsOf(listing),
     seenAt: at,
     updatedAt: at,
     pageReadAt: fromPage ? at : null,
     seenArriving: arriving,
+    // Last, because on Node 20 each object with fields after a spread gets its own hidden class.
+    ...factsOf(listing),
   }));
   const unlessMissing = (column: keyof ItemRow) =>
     sql<never>`coalesce(${sql.ref(`excluded.${column}`)}, ${sql.ref(`items.${column}`)})`;

@@ -26,7 +26,6 @@ export async function selectActiveConditions(
       from conditions
       where active and ${filter}
       order by position limit ${LOAD_BATCH_SIZE}
-    ) batch`.execute(db.withoutPlugins());
-  // The driver's result lives until a major GC. Removing the row halves a full load's peak memory.
-  return JSON.parse(rows.pop()!.json);
+    ) batch`.execute(db);
+  return JSON.parse(rows[0]!.json);
 }

@@ -1,7 +1,9 @@
 import {compile, search} from '@jmespath-community/jmespath';
-import {load, type Cheerio, type CheerioAPI} from 'cheerio';
+import {load, type Cheerio} from 'cheerio';
 import type {AnyNode} from 'domhandler';
 import {memoize} from 'es-toolkit';
+import {parse} from 'parse5';
+import {adapter} from 'parse5-htmlparser2-tree-adapter';
 
 /** A reply, or one row of it. Queries are JMESPath in JSON and CSS selectors in HTML. */
 export interface Fragment {
@@ -18,6 +20,13 @@ export interface DocumentFormat {
 }
 
 const compiled = memoize((query: string) => compile(query));
+
+// One instance for all documents: each `load` call defines a class, which deoptimizes every query.
+const $ = load('');
+
+function parseHtml(html: string): Cheerio<AnyNode> {
+  return $(parse(html, {treeAdapter: adapter}));
+}
 
 class JsonFragment implements Fragment {
   constructor(private readonly data: unknown) {}
@@ -43,23 +52,20 @@ class JsonFragment implements Fragment {
 }
 
 class HtmlFragment implements Fragment {
-  constructor(
-    private readonly $: CheerioAPI,
-    private readonly selection: Cheerio<AnyNode>,
-  ) {}
+  constructor(private readonly selection: Cheerio<AnyNode>) {}
 
   has(query: string): boolean {
     return this.selection.is(query) || this.selection.find(query).length > 0;
   }
 
   rows(query: string): Fragment[] {
-    return Array.from(this.selection.find(query), row => new HtmlFragment(this.$, this.$(row)));
+    return Array.from(this.selection.find(query), row => new HtmlFragment($(row)));
   }
 
   texts(query?: string, attribute?: string): string[] {
     const matches = query ? this.selection.find(query) : this.selection;
     // Creating a selection is slow, and nearly every field has one match.
-    const selections = matches.length === 1 ? [matches] : Array.from(matches, node => this.$(node));
+    const selections = matches.length === 1 ? [matches] : Array.from(matches, node => $(node));
     return selections.map(match => (attribute ? match.attr(attribute) : match.text()) ?? '');
   }
 }
@@ -67,15 +73,15 @@ class HtmlFragment implements Fragment {
 /** Throws when the text is not in the format. */
 export function parseDocument(text: string, {format, embeddedIn}: DocumentFormat): Fragment {
   if (format === 'json') {
-    return new JsonFragment(JSON.parse(embeddedIn ? load(text)(embeddedIn).first().text() : text));
+    const json = embeddedIn ? parseHtml(text).find(embeddedIn).first().text() : text;
+    return new JsonFragment(JSON.parse(json));
   }
-  const $ = load(text);
-  return new HtmlFragment($, $.root());
+  return new HtmlFragment(parseHtml(text));
 }
 
 export function isValidQuery(query: string, format: DocumentFormat['format']): boolean {
   try {
-    return Boolean(format === 'json' ? compile(query) : load('').root().find(query));
+    return Boolean(format === 'json' ? compile(query) : $.root().find(query));
   } catch {
     return false;
   }
