@@ -1,3 +1,4 @@
+import {SECOND} from '@hayamimi/core';
 import type {FastifyInstance} from 'fastify';
 import {startDispatcher} from './alerts/dispatcher';
 import {checkRenewals} from './billing/renewals';
@@ -55,11 +56,15 @@ export async function startServer(
 
 function startWorkers(context: Context) {
   const watcher = startWatcher(context);
+  const refreshGoingPrices = createGoingPricePass(context);
   const {stop} = stopTogether([
     watcher,
     startDispatcher(context),
     startLoop(context, 'renewals', () => checkRenewals(context)),
-    startLoop(context, 'going prices', createGoingPricePass(context)),
+    // Waits for the first polls, which set the phase of each marketplace's request slots.
+    startLoop(context, 'going prices', async signal =>
+      watcher.isReady() ? refreshGoingPrices(signal) : SECOND,
+    ),
     startLoop(context, 'retention', signal => prune(context, signal)),
   ]);
   return {stop, isReady: watcher.isReady};

@@ -54,7 +54,8 @@ export async function claimAlerts(tx: Db, limit: number, now: number): Promise<C
       ) end as ending_push_state
     from claimed alerts
     join accounts on accounts.id = account_id
-    join items on items.id = item_id
+    -- The limit forces a lookup by key. With a plain join the planner scans mid-sized tables.
+    cross join lateral (select * from items where items.id = item_id limit 1) item
     order by alerts.position`.execute(tx);
   return rows;
 }

@@ -4,6 +4,7 @@ import type {Context} from '../context';
 import {isAnyOf} from '../db/bulk';
 import {transact} from '../db/database';
 import {publish} from '../live/publish';
+import {withTimeout} from '../runtime/deadline';
 import {startLoop, stopTogether, type Stoppable} from '../runtime/loop';
 import {createAlertOutbox} from './alertOutbox';
 import {SEND_TIMEOUT_MS, type Attempt, type Delivery, type Outbox} from './delivery';
@@ -22,7 +23,7 @@ export const startDispatcher = (context: Context): Stoppable =>
 /** Claiming, sending and settling overlap, so that one slow send holds up no other. */
 function dispatch<Row>(context: Context, outbox: Outbox<Row>): Stoppable {
   const {db, clock, log, metrics, signals, push} = context;
-  const sending = new PQueue({concurrency: SENDS_AT_ONCE, timeout: SEND_TIMEOUT_MS});
+  const sending = new PQueue({concurrency: SENDS_AT_ONCE});
   /** By push id, from the claim until the result is stored. */
   const underWay = new Map<string, Promise<void>>();
   const unsettled: (Attempt<Row> & {deadTokens: string[]})[] = [];
@@ -53,13 +54,16 @@ function dispatch<Row>(context: Context, outbox: Outbox<Row>): Stoppable {
     const {payload, tokens} = delivery;
     let result: Attempt<Row>['result'] = push ? 'accepted' : 'noGateway';
     const receipt = await sending
-      .add(async () => push?.send(payload.accountId, payload, tokens))
+      .add(
+        async () =>
+          push && withTimeout(push.send(payload.accountId, payload, tokens), SEND_TIMEOUT_MS),
+      )
       .catch((refusal: unknown) => {
         result = 'refused';
         lastRefusal = refusal;
       });
     metrics.pushes.inc({kind: payload.kind, result});
-    unsettled.push({...delivery, result, at: clock.now(), deadTokens: receipt?.deadTokens ?? []});
+    unsettled.push({result, at: clock.now(), deadTokens: receipt?.deadTokens ?? [], ...delivery});
     settling.wake();
   }
 

@@ -29,3 +29,11 @@ export function deadlineIn(ms: number): AbortSignal {
   setMaxListeners(Infinity, signal);
   return signal;
 }
+
+/** Rejects after `timeoutMs`. Unlike p-queue's timeout, it captures no stack trace for each call. */
+export function withTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(`Timed out after ${timeoutMs} ms`)), timeoutMs);
+    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

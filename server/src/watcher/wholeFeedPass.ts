@@ -1,9 +1,17 @@
-import {SECOND} from '@hayamimi/core';
-import type {ListQuery} from '../marketplaces/source';
+import {MARKETPLACE_IDS, SECOND} from '@hayamimi/core';
+import {setTimeout as sleep} from 'node:timers/promises';
+import type {ListQuery, MarketplaceInfo} from '../marketplaces/source';
 import type {Pass} from '../runtime/loop';
 import {WHOLE_FEED} from './feeds';
 import {readFeedPage} from './readFeed';
 import type {Station} from './station';
+
+/** Offsets the marketplaces' polls, so that their responses are not all processed at once. */
+function getStartDelayMs({id, pacing}: MarketplaceInfo): number {
+  const periodSeconds = Math.max(pacing.pollSeconds, 1 / pacing.requestsPerSecond);
+  const phase = MARKETPLACE_IDS.indexOf(id) / MARKETPLACE_IDS.length;
+  return phase * Math.min(periodSeconds, 1) * SECOND;
+}
 
 /**
  * Reads the marketplace's newest listings. Where it has no such list, this reads one page of its
@@ -17,10 +25,12 @@ export function createWholeFeedPass(station: Station): Pass {
     : {kind: 'newest'};
   const intervalMs = (probeKeyword ? pacing.probeSeconds : pacing.pollSeconds) * SECOND;
   const feed = {keywordKey: WHOLE_FEED, query, watchedSince: probeKeyword ? Infinity : 0};
+  const startDelay = sleep(getStartDelayMs(station.marketplace));
   let headDueAt = 0;
   let prefersSweep = false;
 
   return async signal => {
+    await startDelay;
     const startedAt = clock.now();
     try {
       const request = {...feed, prefersSweep, failures: health.polls.count};
