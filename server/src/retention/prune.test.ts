@@ -67,3 +67,24 @@ test('lastMatchAt is unchanged after its match is pruned', async () => {
   await expect.poll(() => user.feed()).toEqual([]);
   expect(await user.conditions()).toMatchObject([{lastMatchAt: scheduledFor}]);
 });
+
+test('after 9 days without a read, only the feeds of unwatched keywords are deleted', async () => {
+  const server = await ownTestServer();
+  const user = await server.signUp();
+  const listKeywordFeeds = () =>
+    server.context.db
+      .selectFrom('feeds')
+      .select(['id', 'keywordKey'])
+      .where('keywordKey', 'in', ['camera', 'lens'])
+      .orderBy('keywordKey')
+      .execute();
+  await user.save({keyword: 'camera'});
+  const lensCondition = await user.save({keyword: 'lens'});
+  await expect.poll(listKeywordFeeds).toHaveLength(2);
+  const [cameraFeed] = await listKeywordFeeds();
+  await user.save({...lensCondition, active: false});
+  await server.settle('C');
+
+  await server.clock.advance(9 * DAY);
+  await expect.poll(listKeywordFeeds).toEqual([cameraFeed]);
+});

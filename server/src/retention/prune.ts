@@ -4,7 +4,6 @@ import {MATCH_OF_ALERT} from '../alerts/matchedConditions';
 import type {Context} from '../context';
 import type {Tables} from '../db/schema';
 import {dateOn} from '../runtime/clock';
-import {WHOLE_FEED} from '../watcher/feeds';
 import {MAX_NEW_LISTING_AGE_MS} from '../watcher/newness';
 
 const PRUNE_EVERY_MS = 10 * MINUTE;
@@ -17,7 +16,6 @@ const KEPT_FOR_MS = {
   // Its first-seen time is all that tells its age.
   undatedItems: MAX_NEW_LISTING_AGE_MS + DAY,
   sightings: 2 * DAY,
-  unreadFeeds: MAX_NEW_LISTING_AGE_MS + DAY,
   sales: 365 * DAY,
   deletedConditions: DAY,
 };
@@ -74,7 +72,6 @@ export async function prune({db, clock}: Context, signal: AbortSignal): Promise<
       and not exists (select from item_checks where item_id = items.id)`,
   );
 
-  await remove('feeds', sql`keyword_key <> ${WHOLE_FEED} and read_at < ${ago('unreadFeeds')}`);
   const {rows: longFeeds} = await sql<{id: number; keptSince: Date}>`
     select id, kept_since from feeds, lateral (
       select seen_at as kept_since from sightings where feed_id = feeds.id

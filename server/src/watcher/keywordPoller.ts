@@ -4,6 +4,7 @@ import {systemClock} from '../runtime/clock';
 import {startLoop, stopTogether, type Pass, type Stoppable} from '../runtime/loop';
 import {listFeedReads} from './feeds';
 import {KeywordSchedule} from './keywordSchedule';
+import {pruneUnwatchedFeeds} from './pruneFeeds';
 import {readFeedPage} from './readFeed';
 import type {Station} from './station';
 import type {WatchedCondition} from './watchedCondition';
@@ -69,5 +70,6 @@ export async function startKeywordPoller(station: Station): Promise<Stoppable> {
     health.isOverloaded = overloadedChecks >= CHECKS_BEFORE_OVERLOADED;
     return SECOND;
   });
-  return stopTogether([following, loadWatch, ...readers]);
+  const pruneLoop = startLoop(station, 'prune feeds', () => pruneUnwatchedFeeds(station, schedule));
+  return stopTogether([following, loadWatch, pruneLoop, ...readers]);
 }

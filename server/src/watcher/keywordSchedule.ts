@@ -68,6 +68,10 @@ export class KeywordSchedule {
     this.requeue(entry);
   }
 
+  hasKeyword(key: string): boolean {
+    return this.keywords.has(key);
+  }
+
   /** Takes the keyword to read now, if any. Hand it back with `finish` or `fail`. */
   take(now: number): ScheduledKeyword | undefined {
     const {newPro, pro, newFree, auction} = this.queues;
