@@ -1,7 +1,7 @@
 import {endpoints, MINUTE} from '@hayamimi/core';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {ErrorBanner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {SkippedBanner, skippedIn} from '../../components/items/SkippedBanner';
@@ -9,7 +9,7 @@ import type {SearchCriteria} from '../../components/items/useSearch';
 import {Text} from '../../components/Text';
 import {api} from '../../services/api';
 import {useIsOffline} from '../../stores/connection';
-import {pressedStyle, space} from '../../theme';
+import {space, useTheme} from '../../theme';
 import {PreviewShelf, ShelfSkeleton} from './PreviewShelf';
 import {useSettledCriteria} from './useSettledCriteria';
 
@@ -21,6 +21,7 @@ const Note = ({children}: {children: string}) => (
 
 const Findings = ({criteria}: {criteria: SearchCriteria}) => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const {data, error, refetch, isPlaceholderData} = useQuery({
     queryKey: ['preview', criteria],
     queryFn: ({signal}) => api(endpoints.previewCriteria, {body: criteria, signal}),
@@ -40,7 +41,14 @@ const Findings = ({criteria}: {criteria: SearchCriteria}) => {
   const skipped = skippedIn(data.marketplaces);
   const count = matching.length;
   return (
-    <View aria-busy={isPlaceholderData} style={[styles.stack, isPlaceholderData && pressedStyle]}>
+    <View aria-busy={isPlaceholderData} style={styles.stack}>
+      {isPlaceholderData && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.accent}
+          style={styles.refreshIndicator}
+        />
+      )}
       {count > 0 && (
         <Note>{t(hasMore ? 'editor.preview.atLeast' : 'editor.preview.matching', {count})}</Note>
       )}
@@ -74,4 +82,5 @@ export const Preview = () => {
 
 const styles = StyleSheet.create({
   stack: {gap: space.sm},
+  refreshIndicator: {position: 'absolute', top: 0, right: 0},
 });
